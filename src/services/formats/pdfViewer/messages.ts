@@ -1,0 +1,2 @@
+/** What the viewer page posts to the app, as JSON. */
+export type PdfViewerMessage = { type: 'loaded'; pageCount: number } | { type: 'failed' };

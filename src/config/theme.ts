@@ -63,14 +63,16 @@ export const FONTS = {
 } as const;
 
 /**
- * `maxScale` caps the system text size. Text that is already large, or that has a fixed box such
- * as a tab label, grows less than body text.
+ * `maxScale` caps the system text size. Text that is already large, or that is pinned to the screen
+ * such as a button or a tab label, grows less than body text.
  */
 export const TEXT_VARIANTS = {
   display: { fontFamily: FONTS.display, fontSize: 52, lineHeight: 54, maxScale: 1.2 },
   title: { fontFamily: FONTS.display, fontSize: 32, lineHeight: 38, maxScale: 1.3 },
   heading: { fontFamily: FONTS.display, fontSize: 22, lineHeight: 28, maxScale: 1.5 },
   barTitle: { fontFamily: FONTS.strong, fontSize: 17, lineHeight: 22, maxScale: 1.3 },
+  button: { fontFamily: FONTS.strong, fontSize: 16, lineHeight: 21, maxScale: 1.5 },
+  smallButton: { fontFamily: FONTS.strong, fontSize: 14, lineHeight: 19, maxScale: 1.5 },
   body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22, maxScale: 2 },
   bodyStrong: { fontFamily: FONTS.strong, fontSize: 16, lineHeight: 22, maxScale: 2 },
   detail: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 20, maxScale: 2 },

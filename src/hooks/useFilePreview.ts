@@ -20,7 +20,7 @@ async function readPreview(
   colors: Colors,
 ): Promise<FilePreview> {
   if (type === 'pdf') {
-    return { type, viewerHtml: await buildPdfViewerHtml(await files.readBase64(uri), colors) };
+    return { type, viewerHtml: buildPdfViewerHtml(await files.readBase64(uri), colors) };
   }
   const text = new TextDecoder().decode(await files.readBytes(uri));
   return type === 'csv' ? { type, rows: parseCsvCells(text) } : { type, lines: text.split('\n') };

@@ -68,9 +68,14 @@ function BudgetColumn({
             scaleMinutes={scaleMinutes}
             isOnSummary={isOnSummary}
           />
-          <Text variant="caption" color={secondaryColor}>
-            {formatNumber(batch.usedMinutes)} used · {formatNumber(getUnusedMinutes(batch))} unused
-          </Text>
+          <View style={layout.splitRow}>
+            <Text variant="caption" color={secondaryColor}>
+              {formatNumber(batch.usedMinutes)} used
+            </Text>
+            <Text variant="caption" color={secondaryColor}>
+              {formatNumber(getUnusedMinutes(batch))} unused
+            </Text>
+          </View>
         </>
       ) : (
         fallback

@@ -20,6 +20,9 @@ import { Text } from '../kit/Text';
 /** A longer total does not fit its column. The cards above show it, so the row keeps the change. */
 const MAX_CELL_LENGTH = 5;
 
+/** In a narrower window the values go below the name. */
+const MIN_TABLE_WIDTH = 350;
+
 interface TableRowProps extends SegmentPosition {
   label: string;
   cells: [valueA: string, valueB: string, change: string];
@@ -36,15 +39,14 @@ function TableRow({
   children,
   ...position
 }: TableRowProps): ReactElement {
-  const isCompact = useIsCompact();
+  const isCompact = useIsCompact(MIN_TABLE_WIDTH);
   const [valueA, valueB, change] = cells;
   const isChanged = change !== '0';
   const hasRoomForValues = Math.max(valueA.length, valueB.length) <= MAX_CELL_LENGTH;
   const cellProps = {
     align: 'right',
     isTabular: true,
-    style: isCompact ? styles.changeCell : { minWidth: 60 },
-    compactCell: styles.cell,
+    style: isCompact ? styles.compactCell : styles.cell,
   } as const;
   return (
     <CardSegment {...position}>
@@ -163,6 +165,7 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', alignItems: 'center' },
   cells: { flexDirection: 'row' },
   cell: { minWidth: 50, paddingLeft: SPACING.xs },
+  changeCell: { minWidth: 60 },
   compactCell: { flexGrow: 1, minWidth: '33%' },
   name: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   swatch: { width: 10, height: 10, borderRadius: 3 },

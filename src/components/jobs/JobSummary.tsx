@@ -3,19 +3,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../config/theme';
 import { formatJobSummary, formatMustDo, joinLabelParts } from '../../services/model/display';
-import type { Job } from '../../services/model/records';
+import type { JobInput } from '../../services/model/records';
 import { Text } from '../kit/Text';
 import { MustDoMark } from './MustDoMark';
 
-type SummarizedJob = Job & { minCount?: number };
-
-export function getJobLabel(job: SummarizedJob): string {
+export function getJobLabel(job: JobInput): string {
   const { name, minCount = 0, note } = job;
   return joinLabelParts(name, formatJobSummary(job), minCount > 0 && formatMustDo(minCount), note);
 }
 
 /** The text of a job's row, in a plan or in the Catalog. */
-export function JobSummary({ job }: { job: SummarizedJob }): ReactElement {
+export function JobSummary({ job }: { job: JobInput }): ReactElement {
   return (
     <View style={styles.summary}>
       <Text variant="bodyStrong">{job.name}</Text>

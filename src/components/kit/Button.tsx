@@ -69,16 +69,20 @@ export function Button({
         background && { backgroundColor: colors[background] },
       ]}
     >
-      {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !isBusy && <Icon name={icon} color={foreground} size={18} />}
-      <Text
-        variant={shape === 'small' ? 'detailStrong' : 'bodyStrong'}
-        color={foreground}
-        align="center"
-        style={layout.shrink}
-      >
-        {shortLabel ?? label}
-      </Text>
+      <View style={[styles.content, isBusy && styles.hidden]}>
+        {icon && <Icon name={icon} color={foreground} size={18} />}
+        <Text
+          variant={shape === 'small' ? 'smallButton' : 'button'}
+          color={foreground}
+          align="center"
+          style={layout.shrink}
+        >
+          {shortLabel ?? label}
+        </Text>
+      </View>
+      {isBusy && (
+        <ActivityIndicator aria-hidden color={colors[foreground]} style={StyleSheet.absoluteFill} />
+      )}
     </Touchable>
   );
 }
@@ -92,13 +96,18 @@ const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
     maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.button,
+  },
+  content: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingVertical: SPACING.sm,
-    borderRadius: RADII.button,
   },
+  // The label keeps its space under the spinner, so that the button keeps its size.
+  hidden: { opacity: 0 },
   primary: { flexGrow: 6 },
   regular: { minHeight: SIZES.button, paddingHorizontal: SPACING.lg },
   small: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.md },

@@ -53,7 +53,12 @@ const useStyles = createStylesHook((colors) => ({
   segment: { paddingHorizontal: SPACING.lg },
   first: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
   last: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
-  lifted: { boxShadow: '0 6px 20px rgba(0, 0, 0, 0.22)' },
+  lifted: {
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    outlineColor: colors.border,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.22)',
+  },
   divider: {
     position: 'absolute',
     left: SPACING.lg,

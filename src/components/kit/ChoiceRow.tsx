@@ -42,7 +42,7 @@ export function ChoiceRow<Value extends string | number>({
             style={styles.target}
           >
             <View style={[styles.chip, isSelected && styles.selectedChip]}>
-              <Text variant="detailStrong" color={isSelected ? 'onAccent' : 'text'} align="center">
+              <Text variant="smallButton" color={isSelected ? 'onAccent' : 'text'} align="center">
                 {getText(value)}
               </Text>
             </View>

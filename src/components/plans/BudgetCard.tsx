@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BUDGET_PRESETS, BUDGET_STEP_MINUTES } from '../../config/defaults';
 import { RANGES } from '../../config/limits';
 import { SPACING } from '../../config/theme';
-import { useIsCompact } from '../../hooks/ui/useIsCompact';
+
 import { describeTypedDuration, formatDuration } from '../../services/model/display';
 import { parseBudgetField } from '../../services/model/forms';
 import { FieldError } from '../fields/FieldError';
@@ -24,7 +24,6 @@ interface Props {
 }
 
 export function BudgetCard({ onSelect, onStep, ...inputProps }: Props): ReactElement {
-  const isCompact = useIsCompact();
   const parsed = parseBudgetField(inputProps.text);
   const minutes = parsed.ok ? parsed.value : undefined;
   const echo = describeTypedDuration(inputProps.text);
@@ -34,8 +33,8 @@ export function BudgetCard({ onSelect, onStep, ...inputProps }: Props): ReactEle
 
   return (
     <Card style={styles.card}>
-      <View style={isCompact ? layout.tightStack : styles.row}>
-        <View style={!isCompact && layout.fill}>
+      <View style={styles.row}>
+        <View style={layout.fill}>
           <Text variant="detailStrong" color="textSecondary" style={styles.label}>
             Budget
           </Text>

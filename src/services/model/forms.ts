@@ -8,7 +8,7 @@ import { parseWholeNumber } from '../input/parseWholeNumber';
 import type { ParseResult } from '../types';
 import { formatRange } from './display';
 import { nameSchema, noteSchema, reportTitleSchema } from './fields';
-import { hasValidMinCount, type CandidateFields, type Job } from './records';
+import { hasValidMinCount, type JobInput } from './records';
 import { countCodePoints } from './text';
 
 function isInRange(value: number, { min, max }: Range): boolean {
@@ -87,7 +87,7 @@ export const jobFormSchema = z
 
 export type JobFormValues = z.input<typeof jobFormSchema>;
 
-export function toJobFormValues(job: Job & Partial<CandidateFields> = DEFAULT_JOB): JobFormValues {
+export function toJobFormValues(job: JobInput = DEFAULT_JOB): JobFormValues {
   return {
     name: job.name,
     minutes: String(job.minutes),

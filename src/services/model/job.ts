@@ -1,26 +1,31 @@
-import type { CandidateFields, CatalogJob, Job, SnapshotCandidate } from './records';
+import type { SolverCandidate } from '../solver/types';
+import type { CandidateFields, CatalogJob, Job, JobInput, SnapshotCandidate } from './records';
 
 /** Copies the job fields of `source` and nothing else. */
 export function copyJob({ name, minutes, points, maxCount, note }: Job): Job {
   return { name, minutes, points, maxCount, note };
 }
 
-export function copyCandidateFields(source: Job & { minCount?: number }): CandidateFields {
+export function copyCandidateFields(source: JobInput): CandidateFields {
   return { ...copyJob(source), minCount: source.minCount ?? 0 };
 }
 
-export function isSameJob(
-  first: Job & { minCount?: number },
-  second: Job & { minCount?: number },
+/** Compares the fields that a snapshot holds. */
+export function matchesSnapshot(
+  first: SolverCandidate & { name: string },
+  second: SolverCandidate & { name: string },
 ): boolean {
   return (
     first.name === second.name &&
     first.minutes === second.minutes &&
     first.points === second.points &&
     first.maxCount === second.maxCount &&
-    first.note === second.note &&
     (first.minCount ?? 0) === (second.minCount ?? 0)
   );
+}
+
+export function isSameJob(first: JobInput, second: JobInput): boolean {
+  return matchesSnapshot(first, second) && first.note === second.note;
 }
 
 export function takeSnapshot(candidates: readonly SnapshotCandidate[]): SnapshotCandidate[] {

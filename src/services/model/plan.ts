@@ -2,7 +2,7 @@
 import { MAX_LENGTHS, RANGES, type Range } from '../../config/limits';
 import { selectBatch } from '../solver/selectBatch';
 import { copyCandidateFields, isSameJob, takeSnapshot } from './job';
-import type { Candidate, CandidateFields, Job, Plan, PlanResult } from './records';
+import type { Candidate, CandidateFields, JobInput, Plan, PlanResult } from './records';
 import { appendSuffix } from './text';
 import { UserError } from './UserError';
 
@@ -12,11 +12,11 @@ export type ResultStatus = 'none' | 'fresh' | 'stale';
 export interface PlanDraft {
   name: string;
   budgetMinutes: number;
-  candidates: readonly (Job & { minCount?: number })[];
+  candidates: readonly JobInput[];
 }
 
 export function createCandidate(
-  job: Job & { minCount?: number },
+  job: JobInput,
   id: string,
   sourceCatalogId: string | null = null,
 ): Candidate {

@@ -15,6 +15,7 @@ import {
   timeSchema,
   totalSchema,
 } from './fields';
+import { matchesSnapshot } from './job';
 
 const OBJECT_ERROR = { error: 'an object' };
 
@@ -81,7 +82,7 @@ const planResultSchema = resultSchema
   .extend({ candidates: createCandidateListSchema(snapshotCandidateSchema) })
   .refine((result) => isResultConsistent(result.candidates, result), CONSISTENCY_ERROR);
 
-const planSchema = z.object(
+const planFieldsSchema = z.object(
   {
     id: idSchema,
     name: nameSchema,
@@ -98,15 +99,31 @@ const planSchema = z.object(
   OBJECT_ERROR,
 );
 
+/** A result cannot be ahead of its plan, and a fresh one must describe the plan as it is. */
+function hasMatchingResult({ result, revision, budgetMinutes, candidates }: Plan): boolean {
+  if (!result || result.revision < revision) return true;
+  return (
+    result.revision === revision &&
+    result.budgetMinutes === budgetMinutes &&
+    result.candidates.length === candidates.length &&
+    result.candidates.every((snapshot, index) => matchesSnapshot(candidates[index], snapshot))
+  );
+}
+
+const planSchema = planFieldsSchema.refine(hasMatchingResult, {
+  path: ['result'],
+  error: 'computed from this plan',
+});
+
 const catalogJobSchema = jobSchema.extend({ id: idSchema, updatedAt: timeSchema });
 
 const reportSchema = z
   .object(
     {
       id: idSchema,
-      kind: z.enum(['batch', 'comparison'], { error: '“batch” or “comparison”' }),
       title: reportTitleSchema,
       createdAt: timeSchema,
+      kind: z.enum(['batch', 'comparison'], { error: '“batch” or “comparison”' }),
       candidates: createCandidateListSchema(snapshotCandidateSchema),
       resultA: resultSchema,
       resultB: resultSchema.nullable(),
@@ -125,6 +142,8 @@ const reportSchema = z
   );
 
 export type Job = z.infer<typeof jobSchema>;
+/** A job from any source. Only candidates and plan files have a `minCount`. */
+export type JobInput = Job & { minCount?: number };
 /** The editable fields of a candidate. */
 export type CandidateFields = Job & { minCount: number };
 export type Candidate = z.infer<typeof candidateSchema>;
@@ -132,7 +151,7 @@ export type SnapshotCandidate = z.infer<typeof snapshotCandidateSchema>;
 export type Result = z.infer<typeof resultSchema>;
 /** A result with the snapshot that it was computed from, so that it outlives edits to the plan. */
 export type PlanResult = z.infer<typeof planResultSchema>;
-export type Plan = z.infer<typeof planSchema>;
+export type Plan = z.infer<typeof planFieldsSchema>;
 export type CatalogJob = z.infer<typeof catalogJobSchema>;
 export type Report = z.infer<typeof reportSchema>;
 

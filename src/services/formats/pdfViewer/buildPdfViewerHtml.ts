@@ -4,9 +4,9 @@ const CONTENT_SECURITY_POLICY =
   "default-src 'none'; script-src 'unsafe-inline'; style-src 'unsafe-inline'; font-src data:";
 
 /** Returns a self-contained page that draws the PDF and posts a `PdfViewerMessage`. */
-export async function buildPdfViewerHtml(pdfBase64: string, colors: Colors): Promise<string> {
-  // The script is 1.8 MB, so it loads on first use.
-  const { script } = (await import('./viewerScript.generated.json')).default;
+export function buildPdfViewerHtml(pdfBase64: string, colors: Colors): string {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- The script is 1.8 MB, so it loads on first use.
+  const { script }: { script: string } = require('./viewerScript.generated.json');
   return `<!DOCTYPE html>
 <html lang="en">
 <head>

@@ -1,5 +1,5 @@
 import * as planModel from '../../model/plan';
-import type { Candidate, CandidateFields, Job, Plan } from '../../model/records';
+import type { Candidate, CandidateFields, JobInput, Plan } from '../../model/records';
 import { getRecord, type ActionContext } from '../actionContext';
 import { editPlan } from './editPlan';
 
@@ -10,7 +10,11 @@ export interface DeletedCandidate {
 }
 
 /** Appends all of `jobs` in one write, or none. */
-export function addCandidates(context: ActionContext, planId: string, jobs: Job[]): Promise<Plan> {
+export function addCandidates(
+  context: ActionContext,
+  planId: string,
+  jobs: JobInput[],
+): Promise<Plan> {
   const candidates = jobs.map((job) => planModel.createCandidate(job, context.services.createId()));
   return editPlan(context, planId, (plan) => planModel.insertCandidates(plan, candidates));
 }

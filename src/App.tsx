@@ -9,9 +9,9 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { Spinner } from './components/kit/Spinner';
 import { ErrorBoundary } from './components/shell/ErrorBoundary';
 import { FullScreenNotice } from './components/shell/FullScreenNotice';
+import { LoadingScreen } from './components/shell/LoadingScreen';
 import { FONTS } from './config/theme';
 import { useTheme } from './hooks/ui/useTheme';
 import { ToastProvider } from './hooks/ui/useToast';
@@ -37,7 +37,7 @@ function AppContent({
 }): ReactElement {
   switch (status) {
     case 'loading':
-      return <Spinner label="Opening your plans" isCentered />;
+      return <LoadingScreen />;
     case 'failed':
       return (
         <FullScreenNotice
@@ -73,10 +73,10 @@ interface Props {
 export function App({ services, onReady }: Props): ReactElement {
   const { colors } = useTheme();
   const [app] = useState(() => ({ services, store: createAppStore(services) }));
-  const loadStatus = useStore(app.store.state, (state) => state.status);
+  const status = useStore(app.store.state, (state) => state.status);
   // If a font fails to load, the system font takes its place.
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const status = areFontsLoaded || fontError ? loadStatus : 'loading';
+  const canDrawText = areFontsLoaded || fontError !== null;
 
   useEffect(() => {
     void app.store.load();
@@ -85,8 +85,8 @@ export function App({ services, onReady }: Props): ReactElement {
   }, [app]);
 
   useEffect(() => {
-    if (status !== 'loading') onReady?.();
-  }, [status, onReady]);
+    if (canDrawText && status !== 'loading') onReady?.();
+  }, [canDrawText, status, onReady]);
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
@@ -95,7 +95,7 @@ export function App({ services, onReady }: Props): ReactElement {
           <StatusBar style="auto" />
           <ErrorBoundary>
             <AppContext value={app}>
-              <AppContent status={status} onRetry={app.store.load} />
+              {canDrawText && <AppContent status={status} onRetry={app.store.load} />}
             </AppContext>
           </ErrorBoundary>
         </KeyboardProvider>

@@ -9,7 +9,7 @@ import { MustDoMark } from './MustDoMark';
 
 export function getJobLabel(job: JobInput): string {
   const { name, minCount = 0, note } = job;
-  return joinLabelParts(name, formatJobSummary(job), minCount > 0 && formatMustDo(minCount), note);
+  return joinLabelParts(name, formatJobSummary(job), note, minCount > 0 && formatMustDo(minCount));
 }
 
 /** The text of a job's row, in a plan or in the Catalog. */

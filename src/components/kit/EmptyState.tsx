@@ -11,6 +11,7 @@ import { Text } from './Text';
 interface Props {
   title: string;
   message: string;
+  headingLevel?: 1 | 2;
   icon?: IconName;
   illustration?: ReactNode;
   /** The buttons that lead on from here. */
@@ -18,7 +19,14 @@ interface Props {
 }
 
 /** Says why there is nothing to show and what to do next. */
-export function EmptyState({ title, message, icon, illustration, children }: Props): ReactElement {
+export function EmptyState({
+  title,
+  message,
+  headingLevel = 2,
+  icon,
+  illustration,
+  children,
+}: Props): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.container}>
@@ -29,7 +37,7 @@ export function EmptyState({ title, message, icon, illustration, children }: Pro
         </View>
       )}
       <View style={layout.tightStack}>
-        <Text role="heading" variant="heading" align="center">
+        <Text headingLevel={headingLevel} variant="heading" align="center">
           {title}
         </Text>
         <Text color="textSecondary" align="center" style={styles.message}>

@@ -10,6 +10,7 @@ interface Props extends TextProps {
   align?: 'left' | 'center' | 'right';
   /** Tabular figures, for columns of numbers. */
   isTabular?: boolean;
+  headingLevel?: 1 | 2;
 }
 
 export function getFontStyle(variant: TextVariant): TextStyle {
@@ -22,12 +23,15 @@ export function Text({
   color = 'text',
   align = 'left',
   isTabular = false,
+  headingLevel,
   style,
   ...textProps
 }: Props): ReactElement {
   const { colors } = useTheme();
   return (
     <NativeText
+      role={headingLevel && 'heading'}
+      aria-level={headingLevel}
       maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxScale}
       style={[
         variantStyles[variant],

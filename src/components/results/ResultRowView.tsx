@@ -39,12 +39,13 @@ export const ResultRowView = memo(function ResultRowView({
   const isZero = row.chosenCount === 0;
   const textColor = isZero ? 'textSecondary' : 'text';
   const countText = `${row.chosenCount} of ${row.maxCount} · ${row.unselectedCount} unselected`;
+  // The label repeats the visible text in order, so that voice control can match it.
   const label = joinLabelParts(
-    row.name,
+    `${row.chosenCount}× ${row.name}`,
     countText,
-    formatCount(row.pointsContribution, 'point'),
-    formatMinutes(row.minutesContribution),
     row.minCount > 0 && formatMustDo(row.minCount),
+    formatCount(row.pointsContribution, 'pt'),
+    formatMinutes(row.minutesContribution),
   );
 
   const content = (

@@ -19,7 +19,7 @@ export function FullScreenNotice({ title, message, onRetry }: Props): ReactEleme
   return (
     <SafeAreaView role="main" style={layout.fill}>
       <ScrollContent>
-        <EmptyState icon="alert" title={title} message={message}>
+        <EmptyState icon="alert" headingLevel={1} title={title} message={message}>
           {onRetry && <Button label="Try again" onPress={onRetry} />}
         </EmptyState>
       </ScrollContent>

@@ -22,7 +22,7 @@ export function ScreenHeader({ title, onBack, headerAction }: ScreenHeaderProps)
         </View>
         {onBack && (
           <Text
-            role="heading"
+            headingLevel={1}
             variant="barTitle"
             align="center"
             numberOfLines={1}
@@ -34,7 +34,7 @@ export function ScreenHeader({ title, onBack, headerAction }: ScreenHeaderProps)
         <View style={styles.slot}>{headerAction}</View>
       </View>
       {!onBack && (
-        <Text role="heading" variant="title" style={styles.largeTitle}>
+        <Text headingLevel={1} variant="title" style={styles.largeTitle}>
           {title}
         </Text>
       )}

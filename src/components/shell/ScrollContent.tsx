@@ -39,7 +39,7 @@ export const CARD_LIST_PROPS = {
 
 export function ScrollContent({ children }: { children: ReactNode }): ReactElement {
   return (
-    <ScrollView contentContainerStyle={[layout.column, styles.content, layout.stack]}>
+    <ScrollView tabIndex={0} contentContainerStyle={[layout.column, styles.content, layout.stack]}>
       {children}
     </ScrollView>
   );

@@ -89,7 +89,7 @@ export function Sheet({ title, onDismiss, footer, children }: Props): ReactEleme
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[layout.column, layout.stack]}
           >
-            <Text role="heading" variant="heading">
+            <Text headingLevel={1} variant="heading">
               {title}
             </Text>
             {children}

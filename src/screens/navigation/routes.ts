@@ -60,8 +60,8 @@ type AllParams = RootStackParams &
 export type ScreenProps<Name extends keyof AllParams> = StackScreenProps<AllParams, Name>;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's documented way to type `useNavigation`.
   namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- React Navigation types `useNavigation` from this interface.
     interface RootParamList extends AllParams {}
   }
 }

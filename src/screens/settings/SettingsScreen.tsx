@@ -59,7 +59,7 @@ function ProgressPanel({ label, fraction }: Progress): ReactElement {
 function InfoCard({ title, text }: { title: string; text: string }): ReactElement {
   return (
     <Card style={layout.attachedStack}>
-      <Text role="heading" variant="bodyStrong">
+      <Text headingLevel={2} variant="bodyStrong">
         {title}
       </Text>
       <Text variant="detail" color="textSecondary">

@@ -164,10 +164,11 @@ export type RecordKind = keyof RecordTypes;
 export type StoredRecord = RecordTypes[RecordKind];
 export type Records = { [Kind in RecordKind]: RecordTypes[Kind][] };
 
+/** Compiled, because start-up and restore validate some 22,000 jobs when every cap is full. */
 export const RECORD_SCHEMAS: { [Kind in RecordKind]: z.ZodType<RecordTypes[Kind]> } = {
-  plans: planSchema,
-  catalogJobs: catalogJobSchema,
-  reports: reportSchema,
+  plans: z.compile(planSchema),
+  catalogJobs: z.compile(catalogJobSchema),
+  reports: z.compile(reportSchema),
 };
 
 export const RECORD_KINDS: readonly RecordKind[] = ['plans', 'catalogJobs', 'reports'];

@@ -5,7 +5,7 @@ const CONTENT_SECURITY_POLICY =
 
 /** Returns a self-contained page that draws the PDF and posts a `PdfViewerMessage`. */
 export function buildPdfViewerHtml(pdfBase64: string, colors: Colors): string {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- The script is 1.8 MB, so it loads on first use.
+  // The script is 1.8 MB, so it loads on first use.
   const { script }: { script: string } = require('./viewerScript.generated.json');
   return `<!DOCTYPE html>
 <html lang="en">

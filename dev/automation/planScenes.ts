@@ -217,12 +217,12 @@ export const PLAN_SCENES: Scene[] = [
   {
     name: 'why-costs-points',
     ...demo,
-    navigate: createPressSequence(CONTENT_PLAN, RESULT_LINK, /^Caption, 0 of/),
+    navigate: createPressSequence(CONTENT_PLAN, RESULT_LINK, /^0× Caption, 0 of/),
   },
   {
     name: 'why-at-max',
     ...extreme,
-    navigate: createPressSequence(EXTREME_PLAN, RESULT_LINK, /^Colour-grade.*99 of/),
+    navigate: createPressSequence(EXTREME_PLAN, RESULT_LINK, /^99× Colour-grade/),
   },
   {
     name: 'save-report',

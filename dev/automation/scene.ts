@@ -33,7 +33,7 @@ export async function openScene(
   await seedStorage(page, appUrl, entries, scene.formatVersion);
   if (scene.initScript) await page.addInitScript(scene.initScript);
   await page.goto(textScale === 1 ? appUrl : `${appUrl}?textScale=${textScale}`);
-  await page.getByRole('main').or(page.getByRole('progressbar')).first().waitFor();
+  await page.getByRole('main').waitFor();
   await scene.navigate?.(page);
   await page.waitForTimeout(SETTLE_TIME_MS);
 }

@@ -55,7 +55,7 @@ export function buildDemoRecords(): Records {
   };
 }
 
-export const LONG_NAME =
+const LONG_NAME =
   'Colour-grade, caption and export the extended director’s cut of the spring promo';
 
 /** The largest numbers, the longest names, and scripts other than Latin. */

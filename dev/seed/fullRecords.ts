@@ -16,7 +16,7 @@ interface Options {
 
 /** Every cap full, with 30-character names and 100-character notes. */
 export function buildFullRecords({ fraction = 1, filler = LATIN_FILLER }: Options = {}): Records {
-  const factory = createRecordFactory();
+  const factory = createRecordFactory('f011');
   const getRandomInteger = createRandomInteger(7);
 
   const padText = (text: string, length: number): string =>

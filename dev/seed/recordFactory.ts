@@ -39,8 +39,8 @@ export function createSequentialIds(prefix: string): () => string {
 }
 
 /** Each record is older than the one before, so lists show records in the order of the calls. */
-export function createRecordFactory(): RecordFactory {
-  const createId = createSequentialIds('5eed');
+export function createRecordFactory(idPrefix = '5eed'): RecordFactory {
+  const createId = createSequentialIds(idPrefix);
   let timeCount = 0;
   const getTime = (): string =>
     new Date(NEWEST_TIME_MS - RECORD_INTERVAL_MS * timeCount++).toISOString();

@@ -32,7 +32,8 @@ export function useBackup(): Backup {
   const { shareFile } = useSharing();
   const showDialog = useShowDialog();
   const showToast = useShowToast();
-  const { runTask, isPending } = useTask();
+  const [isPending, setIsPending] = useState(false);
+  const runTask = useTask(setIsPending);
   const [progress, setProgress] = useState<Progress | null>(null);
 
   function trackProgress<T>(

@@ -9,10 +9,10 @@ import { useConfirmedDelete } from './useConfirmedDelete';
 import { useShowDialog, type MenuItem } from './useDialog';
 import { useOpenNewPlan } from './useOpenNewPlan';
 import { usePlanRemainder } from './usePlanRemainder';
-import type { TaskRunner } from './useTask';
+import type { RunTask } from './useTask';
 
 /** Returns a function that shows the commands for a plan. */
-export function usePlanMenu(runTask: TaskRunner['runTask']): (plan: Plan) => void {
+export function usePlanMenu(runTask: RunTask): (plan: Plan) => void {
   const navigation = useNavigation();
   const services = useServices();
   const actions = useActions();

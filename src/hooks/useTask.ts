@@ -1,37 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useRef } from 'react';
 
 import { useErrorReporter } from './useErrorReporter';
 
-export interface TaskRunner {
-  runTask: (task: () => Promise<unknown>) => void;
-  isPending: boolean;
-}
+export type RunTask = (task: () => Promise<unknown>) => void;
 
 /**
- * Runs one task at a time and reports its failure. The second tap of a double tap is dropped,
- * whether it arrives while the task runs or after the task has navigated away.
+ * Returns a function that runs one task at a time and reports its failure. The second tap of a
+ * double tap is dropped, whether it arrives while the task runs or after it has navigated away.
  */
-export function useTask(): TaskRunner {
+export function useTask(onPendingChange?: (isPending: boolean) => void): RunTask {
   const navigation = useNavigation();
   const reportError = useErrorReporter();
-  // Two taps can arrive before the next render, so the lock cannot be the state.
-  const isLockedRef = useRef(false);
-  const [isPending, setIsPending] = useState(false);
+  // Two taps can arrive before the next render, so the lock cannot be state.
+  const isPendingRef = useRef(false);
 
-  const runTask = useCallback(
-    (task: () => Promise<unknown>) => {
-      if (isLockedRef.current || !navigation.isFocused()) return;
-      isLockedRef.current = true;
-      setIsPending(true);
-      task()
-        .catch(reportError)
-        .finally(() => {
-          isLockedRef.current = false;
-          setIsPending(false);
-        });
-    },
-    [navigation, reportError],
-  );
-  return { runTask, isPending };
+  function setIsPending(isPending: boolean): void {
+    isPendingRef.current = isPending;
+    onPendingChange?.(isPending);
+  }
+
+  return (task) => {
+    if (isPendingRef.current || !navigation.isFocused()) return;
+    setIsPending(true);
+    void task()
+      .catch(reportError)
+      .finally(() => setIsPending(false));
+  };
 }

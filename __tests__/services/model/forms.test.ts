@@ -19,6 +19,10 @@ test('a name alone is a valid job', () => {
   });
 });
 
+test('a note keeps its whitespace, so that saving it unchanged is no edit', () => {
+  expect(parseForm({ note: ' Imported\n' }).data.note).toBe(' Imported\n');
+});
+
 test('80 emoji count as 80 characters', () => {
   expect(getMessages({ name: '🎉'.repeat(80) })).toEqual([]);
 });

@@ -45,6 +45,15 @@ test('an edit queued behind a deletion does not bring the plan back', async () =
   expect(storage.values.size).toBe(0);
 });
 
+test('a record that could not be read back is never written', async () => {
+  const { actions, storage } = await openStore({ plans: [plan] });
+
+  await expect(
+    actions.updateCandidate(plan.id, plan.candidates[0].id, { minCount: 3 }),
+  ).rejects.toThrow('max count');
+  expect(storage.writtenKeys).toEqual([]);
+});
+
 test('a refused compute keeps the earlier result', async () => {
   const mustDoPlan = buildComputedPlan({ candidates: createSampleWithMustDo('Caption', 3) });
   const { actions, getState } = await openStore({ plans: [mustDoPlan] });

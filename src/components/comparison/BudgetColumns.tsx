@@ -15,7 +15,7 @@ import { PointsTotal } from '../results/PointsTotal';
 /** From here on a total is too long for half of a small phone. */
 const MIN_STACKED_POINTS = 1_000_000;
 
-export interface ComparisonSide {
+interface ComparisonSide {
   title: string;
   budgetMinutes: number;
   /** `null` if the must-dos exceed the budget. */

@@ -15,8 +15,7 @@ import { ChoiceRow } from '../kit/ChoiceRow';
 import { layout } from '../kit/layout';
 import { SectionHeader } from '../kit/SectionHeader';
 import { ResultRowView } from '../results/ResultRowView';
-import { KeyboardSpacer } from '../shell/KeyboardSpacer';
-import { SCREEN_LIST_PROPS } from '../shell/ScrollContent';
+import { renderKeyboardScrollView, SCREEN_LIST_PROPS } from '../shell/ScrollContent';
 import { DeltaRowView, DeltaTotals } from './DeltaTable';
 
 const TABLE_NAMES = ['Changes', 'Batch A', 'Batch B'] as const;
@@ -76,7 +75,7 @@ export function ComparisonList({ candidates, batchA, batchB, header }: Props): R
           )}
         </>
       }
-      ListFooterComponent={KeyboardSpacer}
+      renderScrollComponent={renderKeyboardScrollView}
     />
   );
 }

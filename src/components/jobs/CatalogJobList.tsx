@@ -4,8 +4,7 @@ import { FlatList } from 'react-native';
 import type { CatalogJob } from '../../services/model/records';
 import { getSegmentPosition } from '../kit/Card';
 import { EmptyState } from '../kit/EmptyState';
-import { KeyboardSpacer } from '../shell/KeyboardSpacer';
-import { FLOATING_BUTTON_LIST_PROPS } from '../shell/ScrollContent';
+import { renderKeyboardScrollView, FLOATING_BUTTON_LIST_PROPS } from '../shell/ScrollContent';
 import { CatalogJobRow } from './CatalogJobRow';
 
 interface Props {
@@ -25,7 +24,8 @@ export const CatalogJobList = memo(function CatalogJobList({
     <FlatList
       {...FLOATING_BUTTON_LIST_PROPS}
       data={jobs}
-      extraData={selectedIds}
+      // Keys by index let a new query update the mounted rows instead of replacing them.
+      keyExtractor={(_job, index) => String(index)}
       renderItem={({ item, index }) => (
         <CatalogJobRow
           job={item}
@@ -41,7 +41,7 @@ export const CatalogJobList = memo(function CatalogJobList({
           message="Try fewer words, or check the spelling."
         />
       }
-      ListFooterComponent={KeyboardSpacer}
+      renderScrollComponent={renderKeyboardScrollView}
     />
   );
 });

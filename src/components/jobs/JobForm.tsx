@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useController, type UseFormReturn } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { useController, useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { MINUTES_PRESETS } from '../../config/defaults';
-import { SPACING } from '../../config/theme';
+
 import { useIsCompact } from '../../hooks/ui/useIsCompact';
-import { formatPointsPerHour } from '../../services/model/display';
-import { getPointsPerHour, type JobFormValues } from '../../services/model/forms';
+
+import { describePointsPerHour, type JobFormValues } from '../../services/model/forms';
 import type { CandidateFields } from '../../services/model/records';
 import { CountField } from '../fields/CountField';
 import { DurationField } from '../fields/DurationField';
@@ -18,6 +18,8 @@ import { layout } from '../kit/layout';
 
 export type JobFormApi = UseFormReturn<JobFormValues, unknown, CandidateFields>;
 
+type FieldName = keyof JobFormValues;
+
 interface Props {
   form: JobFormApi;
   hasMustDo: boolean;
@@ -25,73 +27,90 @@ interface Props {
 }
 
 /** Any change also validates these two, so that a disabled Save always has a visible reason. */
-const DEPENDENT_FIELDS: (keyof JobFormValues)[] = ['name', 'maxCount'];
+const DEPENDENT_FIELDS: FieldName[] = ['name', 'maxCount'];
 
-function useJobField(
-  { control }: JobFormApi,
-  name: keyof JobFormValues,
-): Omit<TextFieldProps, 'label'> {
-  return getFieldProps(useController({ control, name, rules: { deps: DEPENDENT_FIELDS } }));
+interface JobFieldProps {
+  form: JobFormApi;
+  name: FieldName;
+  nextName?: FieldName;
+  children: (fieldProps: Omit<TextFieldProps, 'label'>) => ReactElement;
+}
+
+/** Subscribes to one field, so that a keystroke renders that field and not the form. */
+function JobField({ form, name, nextName, children }: JobFieldProps): ReactElement {
+  const controller = useController({
+    control: form.control,
+    name,
+    rules: { deps: DEPENDENT_FIELDS },
+  });
+  return children({
+    ...getFieldProps(controller),
+    ...(nextName && getNextKeyProps(() => form.setFocus(nextName))),
+  });
+}
+
+function JobPointsField({ form }: { form: JobFormApi }): ReactElement {
+  const minutesText = useWatch({ control: form.control, name: 'minutes' });
+  return (
+    <JobField form={form} name="points" nextName="maxCount">
+      {(field) => (
+        <PointsField
+          label="Points for one"
+          hint={describePointsPerHour(minutesText, field.value)}
+          {...field}
+        />
+      )}
+    </JobField>
+  );
+}
+
+function JobCountFields({ form, hasMustDo }: Omit<Props, 'isNameFocused'>): ReactElement {
+  const isCompact = useIsCompact();
+  const { errors } = useFormState({ control: form.control, name: ['maxCount', 'minCount'] });
+
+  function renderCountField(label: string, name: FieldName, nextName: FieldName): ReactElement {
+    return (
+      <View style={!isCompact && layout.fill}>
+        <JobField form={form} name={name} nextName={nextName}>
+          {(field) => <CountField label={label} isErrorTextHidden {...field} />}
+        </JobField>
+      </View>
+    );
+  }
+
+  return (
+    <View style={layout.tightStack}>
+      <View style={isCompact ? layout.stack : layout.row}>
+        {renderCountField('Max count', 'maxCount', hasMustDo ? 'minCount' : 'note')}
+        {hasMustDo && renderCountField('Must do', 'minCount', 'note')}
+      </View>
+      <FieldError message={(errors.maxCount ?? errors.minCount)?.message} />
+    </View>
+  );
 }
 
 /** The fields of the candidate editor and the Catalog editor. */
 export function JobForm({ form, hasMustDo, isNameFocused }: Props): ReactElement {
-  const isCompact = useIsCompact();
-  const name = useJobField(form, 'name');
-  const minutes = useJobField(form, 'minutes');
-  const points = useJobField(form, 'points');
-  const maxCount = useJobField(form, 'maxCount');
-  const minCount = useJobField(form, 'minCount');
-  const note = useJobField(form, 'note');
-  const pointsPerHour = getPointsPerHour(minutes.value, points.value);
-
-  function getNextProps(nextField: keyof JobFormValues): Partial<TextFieldProps> {
-    return getNextKeyProps(() => form.setFocus(nextField));
-  }
-
   return (
     <>
-      <TextField
-        label="Name"
-        placeholder="What’s the job?"
-        autoFocus={isNameFocused}
-        {...name}
-        {...getNextProps('minutes')}
-      />
-      <DurationField
-        label="Minutes for one"
-        presets={MINUTES_PRESETS}
-        {...minutes}
-        {...getNextProps('points')}
-      />
-      <PointsField
-        label="Points for one"
-        hint={pointsPerHour === null ? undefined : formatPointsPerHour(pointsPerHour)}
-        {...points}
-        {...getNextProps('maxCount')}
-      />
-      <View style={[styles.counts, !isCompact && styles.countsRow]}>
-        <View style={!isCompact && layout.fill}>
-          <CountField
-            label="Max count"
-            isErrorTextHidden
-            {...maxCount}
-            {...getNextProps(hasMustDo ? 'minCount' : 'note')}
+      <JobField form={form} name="name" nextName="minutes">
+        {(field) => (
+          <TextField
+            label="Name"
+            placeholder="What’s the job?"
+            autoFocus={isNameFocused}
+            {...field}
           />
-        </View>
-        {hasMustDo && (
-          <View style={!isCompact && layout.fill}>
-            <CountField label="Must do" isErrorTextHidden {...minCount} {...getNextProps('note')} />
-          </View>
         )}
-      </View>
-      <FieldError message={maxCount.error ?? minCount.error} />
-      <TextField label="Note" placeholder="Optional" multiline {...note} />
+      </JobField>
+      <JobField form={form} name="minutes" nextName="points">
+        {(field) => <DurationField label="Minutes for one" presets={MINUTES_PRESETS} {...field} />}
+      </JobField>
+      <JobPointsField form={form} />
+      <JobCountFields form={form} hasMustDo={hasMustDo} />
+      <JobField form={form} name="note">
+        {(field) => <TextField label="Note" placeholder="Optional" multiline {...field} />}
+      </JobField>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  counts: { gap: SPACING.md },
-  countsRow: { flexDirection: 'row' },
-});

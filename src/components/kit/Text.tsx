@@ -13,7 +13,7 @@ interface Props extends TextProps {
   headingLevel?: 1 | 2;
 }
 
-export function getFontStyle(variant: TextVariant): TextStyle {
+function getFontStyle(variant: TextVariant): TextStyle {
   const { fontFamily, fontSize, lineHeight } = TEXT_VARIANTS[variant];
   return { fontFamily, fontSize, lineHeight };
 }

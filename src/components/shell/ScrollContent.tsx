@@ -1,5 +1,5 @@
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { SIZES, SPACING } from '../../config/theme';
@@ -19,8 +19,10 @@ export const SCREEN_LIST_PROPS = {
   ListHeaderComponentStyle: styles.listHeader,
   ListFooterComponentStyle: styles.listFooter,
   keyboardShouldPersistTaps: 'handled',
-  initialNumToRender: 10,
-  windowSize: 5,
+  // Lets rows skip rendering while `renderItem` and their item are unchanged.
+  strictMode: true,
+  initialNumToRender: 8,
+  windowSize: 3,
 } as const;
 
 /** The same, with room at the end so that a floating button covers no row. */
@@ -34,7 +36,6 @@ export const CARD_LIST_PROPS = {
   ...FLOATING_BUTTON_LIST_PROPS,
   initialNumToRender: 5,
   maxToRenderPerBatch: 3,
-  windowSize: 3,
 } as const;
 
 export function ScrollContent({ children }: { children: ReactNode }): ReactElement {
@@ -46,15 +47,23 @@ export function ScrollContent({ children }: { children: ReactNode }): ReactEleme
 }
 
 /** Scrolls the focused field, and the error below it, clear of the keyboard and the footer. */
-export function FormContent({ children }: { children: ReactNode }): ReactElement {
+function KeyboardScrollView(props: ScrollViewProps): ReactElement {
   const footerHeight = useContext(FooterHeightContext);
+  return <KeyboardAwareScrollView {...props} bottomOffset={footerHeight + SIZES.button} />;
+}
+
+/** The `renderScrollComponent` of a list on a screen that has a text field. */
+export function renderKeyboardScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return <KeyboardScrollView {...props} />;
+}
+
+export function FormContent({ children }: { children: ReactNode }): ReactElement {
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={footerHeight + SIZES.button}
+    <KeyboardScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[layout.column, styles.content, layout.stack]}
     >
       {children}
-    </KeyboardAwareScrollView>
+    </KeyboardScrollView>
   );
 }

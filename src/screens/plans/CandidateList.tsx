@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, type ReactElement } from 'react';
+import type { ListRenderItemInfo } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import ReorderableList from 'react-native-reorderable-list';
@@ -84,7 +85,7 @@ export function CandidateList({ plan, header, footer }: Props): ReactElement {
 
   // Only vertical movement activates it, which leaves the back swipe to the stack.
   const panGesture = useMemo(
-    () => Gesture.Pan().activeOffsetY([-4, 4]).withTestId('candidate-drag'),
+    () => Gesture.Pan().activeOffsetY([-10, 10]).withTestId('candidate-drag'),
     [],
   );
   const handleDragStart = useCallback(() => {
@@ -92,20 +93,26 @@ export function CandidateList({ plan, header, footer }: Props): ReactElement {
     scheduleOnRN(playHaptic, 'dragStart');
   }, [playHaptic]);
 
+  const candidateCount = candidates.length;
+  const renderRow = useCallback(
+    ({ item, index }: ListRenderItemInfo<Candidate>) => (
+      <CandidateRow
+        candidate={item}
+        index={index}
+        handlers={handlers}
+        {...getSegmentPosition(index, candidateCount)}
+      />
+    ),
+    [handlers, candidateCount],
+  );
+
   return (
     <ReorderableList
       {...SCREEN_LIST_PROPS}
       testID="candidate-list"
       data={candidates}
       keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => (
-        <CandidateRow
-          candidate={item}
-          index={index}
-          handlers={handlers}
-          {...getSegmentPosition(index, candidates.length)}
-        />
-      )}
+      renderItem={renderRow}
       // A dragged row must stay mounted however far the list auto-scrolls.
       windowSize={CAPS.candidates}
       // @ts-expect-error -- The list calls the builder API, but its `PanGesture` type resolves to the hook API of gesture handler 3.

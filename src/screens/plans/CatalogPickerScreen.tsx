@@ -27,7 +27,7 @@ function CatalogPicker({ plan }: { plan: Plan }): ReactElement {
   const actions = useActions();
   const closeScreen = useCloseScreen();
   const showToast = useShowToast();
-  const { runTask } = useTask();
+  const runTask = useTask();
   const catalogJobs = useAppState((state) => state.catalogJobs);
   const { query, setQuery, matches } = useJobSearch(catalogJobs);
 

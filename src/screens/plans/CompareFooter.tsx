@@ -27,7 +27,7 @@ export function CompareFooter({ plan, comparison, isBudgetInvalid }: Props): Rea
   const showDialog = useShowDialog();
   const showToast = useShowToast();
   const startSaveReport = useStartSaveReport(plan);
-  const { runTask } = useTask();
+  const runTask = useTask();
 
   const { budgetA, budgetB } = comparison;
   const isStale = isComparisonStale(comparison, plan);

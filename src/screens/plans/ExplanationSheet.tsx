@@ -55,7 +55,7 @@ function Explanation({ plan, result, candidateIndex }: Props): ReactElement {
   const actions = useActions();
   const closeScreen = useCloseScreen();
   const showToast = useShowToast();
-  const { runTask } = useTask();
+  const runTask = useTask();
 
   const explanation = useMemo(
     () => explainCandidate(result.candidates, result.budgetMinutes, result, candidateIndex),

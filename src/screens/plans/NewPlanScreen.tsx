@@ -19,7 +19,7 @@ import type { ScreenProps } from '../navigation/routes';
 export function NewPlanScreen({ navigation }: ScreenProps<'NewPlan'>): ReactElement {
   const actions = useActions();
   const openNewPlan = useOpenNewPlan();
-  const { runTask } = useTask();
+  const runTask = useTask();
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(planFormSchema),
     defaultValues: { name: '', budgetMinutes: String(DEFAULT_BUDGET_MINUTES) },

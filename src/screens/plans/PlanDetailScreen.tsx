@@ -87,7 +87,7 @@ function AddCandidateButtons({
 
 function PlanDetail({ plan }: { plan: Plan }): ReactElement {
   const navigation = useNavigation();
-  const { runTask } = useTask();
+  const runTask = useTask();
   const budget = useBudgetDraft(plan);
   const computePlan = useCompute(plan.id);
   const openComparison = useOpenComparison(plan.id);

@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -43,7 +43,8 @@ export function PlanListScreen({ navigation }: ScreenProps<'PlanList'>): ReactEl
   const openNewPlan = useOpenNewPlan();
   const { checkRecordCap } = useCapCheck();
   const { confirmDeletePlan } = useConfirmedDelete();
-  const { runTask, isPending } = useTask();
+  const [isPending, setIsPending] = useState(false);
+  const runTask = useTask(setIsPending);
 
   const openPlan = useCallback(
     ({ id }: Plan) => navigation.navigate('PlanDetail', { planId: id }),

@@ -30,7 +30,7 @@ function Result({ plan, result }: { plan: Plan; result: PlanResult }): ReactElem
   const planRemainder = usePlanRemainder();
   const startSaveReport = useStartSaveReport(plan);
   const { shareText } = useSharing();
-  const { runTask } = useTask();
+  const runTask = useTask();
   const status = getResultStatus(plan);
   const isFresh = status === 'fresh';
   useAnnouncement(isFresh ? `Best batch: ${describeTotals(result)}` : null);

@@ -24,7 +24,8 @@ import { RecordBoundary } from '../shared/RecordBoundary';
 function ExportButtons({ report }: { report: Report }): ReactElement {
   const navigation = useNavigation();
   const services = useServices();
-  const { runTask, isPending } = useTask();
+  const [isPending, setIsPending] = useState(false);
+  const runTask = useTask(setIsPending);
   const [lastType, setLastType] = useState<FileType | null>(null);
 
   function renderButton(type: FileType, label: string): ReactElement {

@@ -23,7 +23,8 @@ export function FilePreviewScreen({ navigation, route }: ScreenProps<'FilePrevie
   const { file } = route.params;
   const { HtmlView } = useServices();
   const { shareFile } = useSharing();
-  const { runTask, isPending } = useTask();
+  const [isPending, setIsPending] = useState(false);
+  const runTask = useTask(setIsPending);
   const preview = useFilePreview(file);
   const [viewerMessage, setViewerMessage] = useState<PdfViewerMessage | null>(null);
 

@@ -37,7 +37,7 @@ export function JobEditor({
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
   const showToast = useShowToast();
-  const { runTask } = useTask();
+  const runTask = useTask();
   const form: JobFormApi = useForm({
     resolver: zodResolver(jobFormSchema),
     defaultValues: toJobFormValues(job),

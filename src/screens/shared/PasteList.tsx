@@ -10,9 +10,8 @@ import { Button } from '../../components/kit/Button';
 import { getSegmentPosition } from '../../components/kit/Card';
 import { SectionHeader } from '../../components/kit/SectionHeader';
 import { FooterNote } from '../../components/shell/FooterNote';
-import { KeyboardSpacer } from '../../components/shell/KeyboardSpacer';
 import { Screen } from '../../components/shell/Screen';
-import { SCREEN_LIST_PROPS } from '../../components/shell/ScrollContent';
+import { renderKeyboardScrollView, SCREEN_LIST_PROPS } from '../../components/shell/ScrollContent';
 import { CAPS } from '../../config/limits';
 import { useShowToast } from '../../hooks/ui/useToast';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
@@ -34,7 +33,7 @@ export function PasteList({ capKind, currentCount, onAdd }: Props): ReactElement
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
   const showToast = useShowToast();
-  const { runTask } = useTask();
+  const runTask = useTask();
   const [text, setText] = useState('');
   // Once added, the jobs are part of `currentCount` and must not count against the cap again.
   const [isAdded, setIsAdded] = useState(false);
@@ -111,7 +110,7 @@ export function PasteList({ capKind, currentCount, onAdd }: Props): ReactElement
           </>
         }
         ListEmptyComponent={JobListHelp}
-        ListFooterComponent={KeyboardSpacer}
+        renderScrollComponent={renderKeyboardScrollView}
       />
     </Screen>
   );

@@ -14,7 +14,7 @@ import { copyJob, isSameJob } from '../../services/model/job';
 export function SaveToCatalogButton({ form }: { form: JobFormApi }): ReactElement {
   const actions = useActions();
   const showToast = useShowToast();
-  const { runTask } = useTask();
+  const runTask = useTask();
   const parsed = jobFormSchema.safeParse(useWatch({ control: form.control }));
   const job = parsed.success ? copyJob(parsed.data) : null;
   const isInCatalog = useAppState(

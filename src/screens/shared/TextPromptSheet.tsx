@@ -33,7 +33,7 @@ export function TextPromptSheet({
 }: Props): ReactElement {
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
-  const { runTask } = useTask();
+  const runTask = useTask();
   const [text, setText] = useState(initialText);
   const parsed = schema.safeParse(text);
   useUnsavedChangesGuard(text !== initialText);

@@ -75,11 +75,6 @@ export function formatJobSummary(job: {
   return `${formatMinutes(job.minutes)} · ${formatCount(job.points, 'point')} · max ${job.maxCount}`;
 }
 
-export function formatPointsPerHour(pointsPerHour: number): string {
-  if (pointsPerHour < 0.1) return 'Under 0.1 points an hour';
-  return `${formatCount(Math.round(pointsPerHour * 10) / 10, 'point')} an hour`;
-}
-
 /** "Must do" or "Must do 2". */
 export function formatMustDo(minCount: number): string {
   return minCount === 1 ? 'Must do' : `Must do ${minCount}`;

@@ -6,7 +6,7 @@ import { MAX_LENGTHS, RANGES, type Range } from '../../config/limits';
 import { parseDuration } from '../input/parseDuration';
 import { parseWholeNumber } from '../input/parseWholeNumber';
 import type { ParseResult } from '../types';
-import { formatRange } from './display';
+import { formatCount, formatRange } from './display';
 import { nameSchema, noteSchema, reportTitleSchema } from './fields';
 import { hasValidMinCount, type JobInput } from './records';
 import { countCodePoints } from './text';
@@ -32,11 +32,14 @@ function parseTextField(
   schema: z.ZodType<string>,
   maxLength: number,
 ): ParseResult<string> {
-  const trimmedText = text.trim();
-  if (schema.safeParse(trimmedText).success) return { ok: true, value: trimmedText };
-  if (trimmedText === '') return { ok: false, message: 'Enter a name.' };
-  const length = countCodePoints(trimmedText);
-  return { ok: false, message: `Use at most ${maxLength} characters. This has ${length}.` };
+  const parsed = schema.safeParse(text);
+  if (parsed.success) return { ok: true, value: parsed.data };
+  const length = countCodePoints(text);
+  const message =
+    length > maxLength
+      ? `Use at most ${maxLength} characters. This has ${length}.`
+      : 'Enter a name.';
+  return { ok: false, message };
 }
 
 export function parseBudgetField(text: string): ParseResult<number> {
@@ -98,9 +101,13 @@ export function toJobFormValues(job: JobInput = DEFAULT_JOB): JobFormValues {
   };
 }
 
-/** Returns `null` while either text is invalid. */
-export function getPointsPerHour(minutesText: string, pointsText: string): number | null {
+/** "12 points an hour", or nothing while either text is invalid. */
+export function describePointsPerHour(minutesText: string, pointsText: string): string | undefined {
   const minutes = parseDurationField(minutesText, RANGES.minutes);
   const points = parseIntegerField(pointsText, RANGES.points);
-  return minutes.ok && points.ok ? (points.value * 60) / minutes.value : null;
+  if (!minutes.ok || !points.ok) return undefined;
+  const roundedRate = Math.round((points.value * 600) / minutes.value) / 10;
+  return roundedRate === 0
+    ? 'Under 0.1 points an hour'
+    : `${formatCount(roundedRate, 'point')} an hour`;
 }

@@ -1,4 +1,10 @@
-import { buildRecords, type RecordKind, type Records, type RecordTypes } from '../model/records';
+import {
+  buildRecords,
+  RECORD_SCHEMAS,
+  type RecordKind,
+  type Records,
+  type RecordTypes,
+} from '../model/records';
 import { countUtf8Bytes } from '../model/text';
 import type { StorageChange } from '../types';
 import { assertWithinAllowance, assertWithinCap } from './limits';
@@ -37,6 +43,8 @@ export function prepareWrite(
     assertWithinCap(kind, currentList.length, nextList.length - currentList.length);
 
     for (const record of savedList) {
+      // An invalid record would be unreadable after the next start, so it is never written.
+      RECORD_SCHEMAS[kind].parse(record);
       storageChanges.push({ key: getStorageKey(kind, record.id), value: JSON.stringify(record) });
     }
     for (const id of deletedList)

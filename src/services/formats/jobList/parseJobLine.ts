@@ -50,7 +50,7 @@ function validateCells(cells: string[], columns: Columns): ParseResult<ParsedJob
       const message = `Value ${index + 1} has no column. If it is part of a note, put the note in quotes.`;
       return { ok: false, message };
     }
-    texts[column] = column === 'name' ? collapseWhitespace(stripListMarkers(cell)) : cell;
+    texts[column] = column === 'name' ? collapseWhitespace(stripListMarkers(cell)) : cell.trim();
   }
   if (!texts.name) return { ok: false, message: 'The job’s name is missing.' };
 

@@ -90,7 +90,7 @@ for (const { description, report, namePattern } of [
   });
 }
 
-for (const filler of [...WIDE_FILLERS, '﷽', 'i ', '—']) {
+for (const filler of [...WIDE_FILLERS, '﷽', 'i ', '—', 'bold 0 ', 'QO', 'Щ', 'r']) {
   test(`pages of names made of "${filler}" fit WebKit’s smaller A4 layout`, async ({ page }) => {
     await page.setViewportSize({ width: 744, height: 1052 });
     await page.setContent(buildReportHtml(buildWideReport([filler])));

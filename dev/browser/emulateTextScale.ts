@@ -5,7 +5,8 @@ import { TEXT_VARIANTS } from '../../src/config/theme';
 function scaleElement(element: HTMLElement, fontScale: number): void {
   const isInput = element.matches('input, textarea');
   const style = getComputedStyle(element);
-  const variant = Object.values(TEXT_VARIANTS).find(
+  // An input has no line height, and the last variant of its size is the body text that it uses.
+  const variant = Object.values(TEXT_VARIANTS).findLast(
     ({ fontSize, lineHeight }) =>
       style.fontSize === `${fontSize}px` && (isInput || style.lineHeight === `${lineHeight}px`),
   );

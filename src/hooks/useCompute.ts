@@ -16,7 +16,7 @@ export function useCompute(planId: string): () => Promise<void> {
   async function computePlan(): Promise<void> {
     const shortfall = await actions.computePlan(planId);
     haptics.play(shortfall ? 'refusal' : 'success');
-    if (!shortfall) return navigation.navigate('Result', { planId });
+    if (!shortfall) return navigation.navigate('Result', { planId }, { pop: true });
 
     const { message, detail, suggestedBudget } = shortfall;
     showDialog({

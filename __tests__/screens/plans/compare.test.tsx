@@ -78,6 +78,12 @@ describe('comparing the sample', () => {
     ]);
   });
 
+  test('leads from its Apply to the new result', async () => {
+    await press('Apply budget B to plan', 'Change budget', 'Compute the plan at 150 min');
+
+    expect(screen.getByLabelText('Budget 150 min')).toBeOnTheScreen();
+  });
+
   test('changes nothing when Apply fails to write', async () => {
     services.storage.shouldFailWrites = true;
 

@@ -18,6 +18,7 @@ test.each([
   ['Unicode line separators', 'Edit reel;75;8;2\u2028Water plants'],
   ['a byte-order mark', '\ufeffName;Minutes;Points;Max\nEdit reel;75;8;2\nWater plants'],
   ['blank lines and empty rows', '\n\nEdit reel;75;8;2\n;;;\n \t\n---\n- \nWater plants\n'],
+  ['a code fence', '```csv\nEdit reel,75,8,2\nWater plants\n```'],
   ['dashes', '- Edit reel; 75; 8; 2\n- Water plants'],
   ['numbering', '1. Edit reel; 75; 8; 2\n2) Water plants'],
   ['checkboxes', '- [x] Edit reel; 75; 8; 2\n☐ Water plants'],
@@ -73,6 +74,7 @@ test.each([
   ['Name;Minutes;Owner\nEdit;5;Me', 1, '“Owner” is not a known column'],
   ['Name;Minutes;Duration', 1, 'appears twice'],
   ['Edit; 5\nName;Minutes\nFine;5', 2, 'A header belongs above the first job'],
+  ['Edit\t30\t5\nTotal\t30\t5', 2, 'a row of totals'],
   ['| Edit | 30 |', 1, 'instead of “|”'],
   ['A\t\t\t\t"two\nlines"\nB\tsoon', 3, 'Minutes:'],
 ])('%j is an error on line %i', (text, lineNumber, cause) => {

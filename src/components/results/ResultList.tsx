@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
+import { SPACING } from '../../config/theme';
 import type { SnapshotCandidate } from '../../services/model/records';
 import { buildResultRows, type Batch } from '../../services/model/resultRows';
 import { getSegmentPosition } from '../kit/Card';
@@ -32,6 +33,7 @@ export function ResultList({ candidates, batch, header, footer, onExplain }: Pro
         />
       )}
       ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
       ListFooterComponent={footer}
       ListEmptyComponent={
         <EmptyState title="No candidates" message="The plan had no jobs to choose from." />
@@ -39,3 +41,5 @@ export function ResultList({ candidates, batch, header, footer, onExplain }: Pro
     />
   );
 }
+
+const styles = StyleSheet.create({ header: { gap: SPACING.md, marginBottom: SPACING.md } });

@@ -79,6 +79,7 @@ const useStyles = createStylesHook((colors) => ({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.surface,
-    boxShadow: '0 -6px 16px rgba(0, 0, 0, 0.07)',
+    // The first shadow is a hairline, for the dark theme, in which the second cannot be seen.
+    boxShadow: `0 -1px 0 ${colors.border}, 0 -6px 16px rgba(0, 0, 0, 0.07)`,
   },
 }));

@@ -4,6 +4,7 @@ import { Button } from '../../components/kit/Button';
 import { FooterNote } from '../../components/shell/FooterNote';
 import { useShowToast } from '../../hooks/ui/useToast';
 import { useActions } from '../../hooks/useApp';
+import { useCompute } from '../../hooks/useCompute';
 import { useShowDialog } from '../../hooks/useDialog';
 import { useStartSaveReport } from '../../hooks/useStartSaveReport';
 import { useTask } from '../../hooks/useTask';
@@ -27,6 +28,7 @@ export function CompareFooter({ plan, comparison, isBudgetInvalid }: Props): Rea
   const showDialog = useShowDialog();
   const showToast = useShowToast();
   const startSaveReport = useStartSaveReport(plan);
+  const computePlan = useCompute(plan.id);
   const runTask = useTask();
 
   const { budgetA, budgetB } = comparison;
@@ -51,12 +53,14 @@ export function CompareFooter({ plan, comparison, isBudgetInvalid }: Props): Rea
   return (
     <>
       {refusal !== null && !isStale && <FooterNote text={refusal} />}
-      <Button
-        label={isApplied ? 'Budget B applied' : 'Apply budget B to plan'}
-        icon={isApplied ? 'check' : undefined}
-        isDisabled={isDisabled || isApplied}
-        onPress={confirmApply}
-      />
+      {isApplied ? (
+        <Button
+          label={`Compute the plan at ${formatMinutes(budgetB)}`}
+          onPress={() => runTask(computePlan)}
+        />
+      ) : (
+        <Button label="Apply budget B to plan" isDisabled={isDisabled} onPress={confirmApply} />
+      )}
       <Button
         label="Save comparison report"
         variant="secondary"

@@ -14,6 +14,8 @@ export interface ParsedJob {
 
 type Columns = readonly (Column | undefined)[];
 
+const TOTAL_ROW_NAME = /^ ?(?:(?:grand |sub)?totals?|sum):? ?$/i;
+
 const COLUMN_LABELS: Record<Column, string> = {
   name: 'Name',
   minutes: 'Minutes',
@@ -53,6 +55,10 @@ function validateCells(cells: string[], columns: Columns): ParseResult<ParsedJob
     texts[column] = column === 'name' ? collapseWhitespace(stripListMarkers(cell)) : cell.trim();
   }
   if (!texts.name) return { ok: false, message: 'The job’s name is missing.' };
+
+  if (TOTAL_ROW_NAME.test(texts.name) && (texts.minutes || texts.points)) {
+    return { ok: false, message: 'This looks like a row of totals. Delete it, or rename the job.' };
+  }
 
   const parsed = jobFormSchema.safeParse({ ...toJobFormValues(), ...texts });
   if (!parsed.success) {

@@ -12,8 +12,8 @@ const LINE_BREAK = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
 const LIST_MARKERS =
   /^\s*(?:(?:[-*+–—]|\d{1,3}[.)])(?:\s+|$)|(?:[•◦▪▫‣⁃●○■□·☐☑☒✓✔✅⬜]\ufe0f?|\[[ xX]?\])\s*){1,3}/;
 
-/** Only delimiters, or a horizontal rule. */
-const BLANK_LINE = /^[\s;,\-_=*]*$/;
+/** Only delimiters, a horizontal rule or a Markdown code fence. */
+const BLANK_LINE = /^(?:[\s;,\-_=*]*|```\w*\s*)$/;
 
 function createQuotedCellPattern(delimiters: string): RegExp {
   return new RegExp(`(^|[${delimiters}]) *("[^"]*(?:""[^"]*)*") *(?=[${delimiters}]|$)`, 'gm');

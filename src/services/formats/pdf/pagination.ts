@@ -7,7 +7,7 @@
 export const LAYOUT = {
   pagePadding: 40,
   /** The height between the paddings, less a margin of safety. */
-  contentHeight: 950,
+  contentHeight: 980,
   contentWidth: 664,
   title: { fontSize: 20, lineHeight: 26 },
   /** The page header without the title's lines. */
@@ -15,7 +15,7 @@ export const LAYOUT = {
   summaryHeight: 140,
   tableHeaderHeight: 44,
   footerHeight: 32,
-  name: { fontSize: 12, lineHeight: 16, width: 210 },
+  name: { fontSize: 12, lineHeight: 16 },
   /** A row's padding and border. */
   rowSpacing: 13,
 } as const;
@@ -25,16 +25,23 @@ interface TextStyle {
   lineHeight: number;
 }
 
-/** Arabic word ligatures, long dashes, Javanese and Tamil signs, cuneiform and hieroglyphs. */
-const EXTRA_WIDE_CHARACTER =
-  /[\ufdf0-\ufdfd\u2e3a\u2e3b\ua9c1-\ua9c5\u0bf5-\u0bf8\u{12000}-\u{1342f}]/u;
+/** Upper bounds of advance widths in a bold system font, in em. The first match applies. */
+const CHARACTER_WIDTHS: [RegExp, number][] = [
+  [/[fijlrtI .,:;'!()-]/, 0.46],
+  [/[MWmw@%]/, 1.05],
+  [/[a-z0-9à-åç-ÿ]/, 0.66],
+  [/[!-~]/, 0.82],
+  // Kana, ideographs and Hangul.
+  [/[\u3000-\u9fff\uac00-\ud7a3]/, 1.02],
+  // Arabic word ligatures, long dashes, Javanese and Tamil signs, cuneiform and hieroglyphs.
+  [/[\ufdf0-\ufdfd\u2e3a\u2e3b\ua9c1-\ua9c5\u0bf5-\u0bf8\u{12000}-\u{1342f}]/u, 10],
+];
+const DEFAULT_CHARACTER_WIDTH = 1.4;
 
-/** Returns an upper bound of the advance width in a bold system font, in em. */
 function estimateCharacterWidth(character: string): number {
-  if (/[MWmw@%]/.test(character)) return 1.15;
-  if (/[a-z0-9 .,:;'!()-]/.test(character)) return 0.72;
-  if (character <= '~') return 0.9;
-  return EXTRA_WIDE_CHARACTER.test(character) ? 10 : 1.4;
+  return (
+    CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? DEFAULT_CHARACTER_WIDTH
+  );
 }
 
 /** Wraps at spaces, and inside a word that is longer than a line, as the stylesheet does. */

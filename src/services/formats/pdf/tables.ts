@@ -17,11 +17,32 @@ export interface Table {
   rows: TableRow[];
 }
 
-/** The position column and the value columns leave at least `LAYOUT.name.width` for the name. */
+/** Widths by header label. The name column takes the rest of the page. */
+type ValueColumns = Record<string, number>;
+
 const POSITION_COLUMN_WIDTH = 38;
 
-function buildHeaderHtml(valueColumnWidths: Record<string, number>): string {
-  const valueCells = Object.entries(valueColumnWidths).map(
+const RESULT_COLUMNS: ValueColumns = {
+  'Minutes<br>each': 52,
+  'Points<br>each': 70,
+  Chosen: 52,
+  Max: 36,
+  Unselected: 68,
+  'Total<br>minutes': 52,
+  'Total<br>points': 78,
+};
+
+const DELTA_COLUMNS: ValueColumns = { 'Budget A': 100, 'Budget B': 100, Change: 110 };
+
+function getNameWidth(columns: ValueColumns): number {
+  return Object.values(columns).reduce(
+    (rest, width) => rest - width,
+    LAYOUT.contentWidth - POSITION_COLUMN_WIDTH,
+  );
+}
+
+function buildHeaderHtml(columns: ValueColumns): string {
+  const valueCells = Object.entries(columns).map(
     ([label, width]) => `<th style="width:${width}px">${label}</th>`,
   );
   return `<tr><th style="width:${POSITION_COLUMN_WIDTH}px">#</th><th>Job</th>${valueCells.join('')}</tr>`;
@@ -32,6 +53,7 @@ function buildCellsHtml(values: string[]): string {
 }
 
 function buildJobRow(
+  columns: ValueColumns,
   { index, name, minCount }: { index: number; name: string; minCount: number },
   isZero: boolean,
   values: string[],
@@ -43,7 +65,7 @@ function buildJobRow(
   return {
     html: `<tr${isZero ? ' class="zero"' : ''}><td>${swatch}${index + 1}</td>${nameCell}${buildCellsHtml(values)}</tr>`,
     height:
-      estimateTextHeight(singleLineName, LAYOUT.name, LAYOUT.name.width) +
+      estimateTextHeight(singleLineName, LAYOUT.name, getNameWidth(columns)) +
       (mustDo ? LAYOUT.name.lineHeight : 0) +
       LAYOUT.rowSpacing,
   };
@@ -59,17 +81,10 @@ function buildTotalRow(label: string, valueA: number, valueB: number): TableRow 
 
 export function buildResultTable(candidates: SnapshotCandidate[], batch: Batch): Table {
   return {
-    headerHtml: buildHeaderHtml({
-      'Minutes<br>each': 52,
-      'Points<br>each': 70,
-      Chosen: 52,
-      Max: 36,
-      Unselected: 68,
-      'Total<br>minutes': 52,
-      'Total<br>points': 78,
-    }),
+    headerHtml: buildHeaderHtml(RESULT_COLUMNS),
     rows: buildResultRows(candidates, batch).map((row) =>
       buildJobRow(
+        RESULT_COLUMNS,
         row,
         row.chosenCount === 0,
         [
@@ -92,12 +107,12 @@ export function buildDeltaTable(
   batchB: Batch,
 ): Table {
   return {
-    headerHtml: buildHeaderHtml({ 'Budget A': 110, 'Budget B': 110, Change: 110 }),
+    headerHtml: buildHeaderHtml(DELTA_COLUMNS),
     rows: [
       buildTotalRow('Points', batchA.totalPoints, batchB.totalPoints),
       buildTotalRow('Minutes used', batchA.usedMinutes, batchB.usedMinutes),
       ...buildDeltaRows(candidates, batchA, batchB).map((row) =>
-        buildJobRow(row, row.countA + row.countB === 0, [
+        buildJobRow(DELTA_COLUMNS, row, row.countA + row.countB === 0, [
           `${row.countA} of ${row.maxCount}`,
           `${row.countB} of ${row.maxCount}`,
           formatDelta(row.countDelta),

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 
+import { useShowToast } from './ui/useToast';
 import { useErrorReporter } from './useErrorReporter';
 
 export type RunTask = (task: () => Promise<unknown>) => void;
@@ -12,6 +13,7 @@ export type RunTask = (task: () => Promise<unknown>) => void;
 export function useTask(onPendingChange?: (isPending: boolean) => void): RunTask {
   const navigation = useNavigation();
   const reportError = useErrorReporter();
+  const showToast = useShowToast();
   // Two taps can arrive before the next render, so the lock cannot be state.
   const isPendingRef = useRef(false);
 
@@ -23,6 +25,8 @@ export function useTask(onPendingChange?: (isPending: boolean) => void): RunTask
   return (task) => {
     if (isPendingRef.current || !navigation.isFocused()) return;
     setIsPending(true);
+    // The last task's message is out of date now. An offer such as Undo still holds.
+    showToast((toast) => (toast?.action ? toast : null));
     void task()
       .catch(reportError)
       .finally(() => setIsPending(false));

@@ -89,6 +89,13 @@ describe('a new candidate', () => {
     expect(getField('Name')).toHaveDisplayValue('');
   });
 
+  test('"Save and add another" confirms the job beside the name', async () => {
+    await fill({ Name: 'First' });
+    await press('Save and add another');
+
+    expect(screen.getByText('Added “First”')).toBeOnTheScreen();
+  });
+
   test('a max below the must-do count is an inline error', async () => {
     await fill({ Name: 'Tidy', 'Must do': '2' });
 
@@ -188,6 +195,16 @@ describe('an edited candidate', () => {
     expect(screen.getByText('Couldn’t save')).toBeOnTheScreen();
     expect(getField('Points for one')).toHaveDisplayValue('7');
     expect(getStoredPlan(services)).toEqual(plan);
+  });
+
+  test('shows no failure once a second try has saved it', async () => {
+    services.storage.shouldFailWrites = true;
+    await press('Save');
+    services.storage.shouldFailWrites = false;
+
+    await press('Save');
+
+    expect(screen.queryByText('Couldn’t save')).toBeNull();
   });
 
   test('is saved in one write of one record', async () => {

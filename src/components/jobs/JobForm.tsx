@@ -24,6 +24,7 @@ interface Props {
   form: JobFormApi;
   hasMustDo: boolean;
   isNameFocused: boolean;
+  nameHint?: string;
 }
 
 /** Any change also validates these two, so that a disabled Save always has a visible reason. */
@@ -64,7 +65,7 @@ function JobPointsField({ form }: { form: JobFormApi }): ReactElement {
   );
 }
 
-function JobCountFields({ form, hasMustDo }: Omit<Props, 'isNameFocused'>): ReactElement {
+function JobCountFields({ form, hasMustDo }: Pick<Props, 'form' | 'hasMustDo'>): ReactElement {
   const isCompact = useIsCompact();
   const { errors } = useFormState({ control: form.control, name: ['maxCount', 'minCount'] });
 
@@ -90,13 +91,14 @@ function JobCountFields({ form, hasMustDo }: Omit<Props, 'isNameFocused'>): Reac
 }
 
 /** The fields of the candidate editor and the Catalog editor. */
-export function JobForm({ form, hasMustDo, isNameFocused }: Props): ReactElement {
+export function JobForm({ form, hasMustDo, isNameFocused, nameHint }: Props): ReactElement {
   return (
     <>
       <JobField form={form} name="name" nextName="minutes">
         {(field) => (
           <TextField
             label="Name"
+            hint={nameHint}
             placeholder="What’s the job?"
             autoFocus={isNameFocused}
             {...field}

@@ -3,6 +3,8 @@ import {
   useContext,
   useEffect,
   useState,
+  type Dispatch,
+  type SetStateAction,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -22,7 +24,7 @@ export interface Toast {
 }
 
 /** Replaces the current toast. `null` dismisses it. */
-type ShowToast = (toast: Toast | null) => void;
+type ShowToast = Dispatch<SetStateAction<Toast | null>>;
 
 const CurrentToastContext = createContext<Toast | null>(null);
 const ShowToastContext = createContext<ShowToast | null>(null);

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 
 import { JobForm, type JobFormApi } from '../../components/jobs/JobForm';
@@ -8,13 +8,16 @@ import { Button, ButtonRow } from '../../components/kit/Button';
 import { IconButton } from '../../components/kit/IconButton';
 import { Screen } from '../../components/shell/Screen';
 import { FormContent } from '../../components/shell/ScrollContent';
-import { useShowToast } from '../../hooks/ui/useToast';
+import { announce } from '../../hooks/ui/useAnnouncement';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useTask } from '../../hooks/useTask';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { jobFormSchema, toJobFormValues } from '../../services/model/forms';
 import type { CandidateFields, Job } from '../../services/model/records';
+import { truncateText } from '../../services/model/text';
 import { SaveToCatalogButton } from './SaveToCatalogButton';
+
+const MAX_NOTICE_NAME_LENGTH = 20;
 
 interface Props {
   kind: 'candidate' | 'job';
@@ -36,7 +39,8 @@ export function JobEditor({
 }: Props): ReactElement {
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
-  const showToast = useShowToast();
+  // Not a toast, which would cover the fields above the keyboard.
+  const [addedNotice, setAddedNotice] = useState<string>();
   const runTask = useTask();
   const form: JobFormApi = useForm({
     resolver: zodResolver(jobFormSchema),
@@ -56,7 +60,9 @@ export function JobEditor({
   }
 
   function startNextJob({ name }: CandidateFields): void {
-    showToast({ message: `Added “${name}”` });
+    const notice = `Added “${truncateText(name, MAX_NOTICE_NAME_LENGTH)}”`;
+    setAddedNotice(notice);
+    announce(notice);
     form.setFocus('name');
     form.reset(toJobFormValues(), { keepFieldsRef: true });
   }
@@ -91,7 +97,12 @@ export function JobEditor({
       }
     >
       <FormContent>
-        <JobForm form={form} hasMustDo={kind === 'candidate'} isNameFocused={!job} />
+        <JobForm
+          form={form}
+          hasMustDo={kind === 'candidate'}
+          isNameFocused={!job}
+          nameHint={addedNotice}
+        />
         {kind === 'candidate' && <SaveToCatalogButton form={form} />}
       </FormContent>
     </Screen>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable } from 'react-native-gesture-handler';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { RADII, SPACING } from '../../config/theme';
 import { createStylesHook } from '../../hooks/ui/useTheme';
@@ -9,6 +10,34 @@ import { Text } from './Text';
 import { pressStyles } from './Touchable';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+
+interface DeleteButtonProps {
+  label: string;
+  /** From 0 when the card is closed to 1 when it is open. */
+  progress: SharedValue<number>;
+  onPress: () => void;
+}
+
+/** Fades in with the swipe, so that it does not show through a pressed card. */
+function DeleteButton({ label, progress, onPress }: DeleteButtonProps): ReactElement {
+  const styles = useStyles();
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  return (
+    <Animated.View style={[styles.action, fadeStyle]}>
+      <Pressable
+        accessibilityRole="button"
+        accessibilityLabel={label}
+        style={({ pressed }) => [styles.deleteButton, pressed && pressStyles.pressed]}
+        onPress={onPress}
+      >
+        <Icon name="delete" color="onDanger" />
+        <Text variant="tag" color="onDanger">
+          Delete
+        </Text>
+      </Pressable>
+    </Animated.View>
+  );
+}
 
 interface Props {
   label: string;
@@ -34,21 +63,15 @@ export function SwipeToDelete({
     <ReanimatedSwipeable
       overshootRight={false}
       containerStyle={styles.container}
-      renderRightActions={(_progress, _translation, swipeable) => (
-        <Pressable
-          accessibilityRole="button"
-          accessibilityLabel={deleteLabel}
-          style={({ pressed }) => [styles.deleteButton, pressed && pressStyles.pressed]}
+      renderRightActions={(progress, _translation, swipeable) => (
+        <DeleteButton
+          label={deleteLabel}
+          progress={progress}
           onPress={() => {
             swipeable.close();
             onDelete();
           }}
-        >
-          <Icon name="delete" color="onDanger" />
-          <Text variant="tag" color="onDanger">
-            Delete
-          </Text>
-        </Pressable>
+        />
       )}
     >
       <Pressable
@@ -69,9 +92,9 @@ export function SwipeToDelete({
 
 const useStyles = createStylesHook((colors) => ({
   container: { borderRadius: RADII.card },
+  action: { flexDirection: 'row', paddingLeft: SPACING.sm },
   deleteButton: {
     width: 88,
-    marginLeft: SPACING.sm,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,

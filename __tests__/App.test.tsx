@@ -10,7 +10,7 @@ import {
   getHeading,
   openCard,
   openTab,
-  press,
+  pressButtons,
   renderApp,
   restartApp,
   startApp,
@@ -20,7 +20,7 @@ const PLAN_ENTRIES = toStorageEntries({ plans: [buildPlan()] });
 
 test('a computed plan is there after a restart', async () => {
   const services = await renderApp();
-  await press('Load sample', 'Compute');
+  await pressButtons('Load sample', 'Compute');
 
   await restartApp(services);
 
@@ -53,7 +53,7 @@ describe('when storage cannot be read', () => {
   test('a retry opens the plans', async () => {
     services.storage.shouldFailReads = false;
 
-    await press('Try again');
+    await pressButtons('Try again');
 
     expect(getButton(/^Content desk,/)).toBeOnTheScreen();
   });
@@ -87,7 +87,7 @@ describe('with a corrupt record', () => {
 
   test('the backup flow says how many it leaves out', async () => {
     await openTab('Settings');
-    await press('Back up everything');
+    await pressButtons('Back up everything');
 
     expect(getHeading('1 record can’t be backed up')).toBeOnTheScreen();
   });
@@ -109,7 +109,7 @@ test('the error boundary recovers from a render error on a retry', async () => {
   );
   shouldThrow = false;
 
-  await press('Try again');
+  await pressButtons('Try again');
 
   expect(screen.getByText('Recovered')).toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ import {
   getCandidateNames,
   openCard,
   openTab,
-  press,
+  pressButtons,
   renderApp,
   renderPlan,
 } from '../support/renderApp';
@@ -18,11 +18,11 @@ describe('check 10: importing an exported plan', () => {
 
   beforeEach(async () => {
     services = await renderPlan(original);
-    await press('Plan actions', 'Export plan JSON', 'Back', 'Back');
+    await pressButtons('Plan actions', 'Export plan JSON', 'Back', 'Back');
     services.documentPicker.setPickedContent(
       services.files.contents.get('cache/exports/Content-desk.json'),
     );
-    await press('More ways to add a plan', 'Import plan JSON');
+    await pressButtons('More ways to add a plan', 'Import plan JSON');
   });
 
   test('opens a plan with the same order', () => {
@@ -46,7 +46,7 @@ describe('check 10: importing a report', () => {
     const services = await renderApp();
     services.documentPicker.setPickedContent(buildReportJson(buildReport(buildComputedPlan())));
 
-    await press('Import plan JSON');
+    await pressButtons('Import plan JSON');
 
     expect(screen.getByText(/This is a report, and reports can’t be imported/)).toBeOnTheScreen();
     expect(services.storage.values.size).toBe(0);
@@ -58,7 +58,7 @@ describe('check 11: a 600 KiB file', () => {
     const services = await renderApp();
     services.documentPicker.setPickedContent(JSON.stringify({ padding: 'x'.repeat(600 * 1024) }));
 
-    await press('Import plan JSON');
+    await pressButtons('Import plan JSON');
 
     expect(screen.getByText(/too large: a plan file is at most 512 KiB/)).toBeOnTheScreen();
     expect(services.files.readBytes).not.toHaveBeenCalled();
@@ -73,7 +73,7 @@ describe('check 12: exporting a comparison as a PDF', () => {
     services = await renderApp({ reports: [buildReport(buildComputedPlan(), 90)] });
     await openTab('Reports');
     await openCard('Content desk · 120 vs 90 min');
-    await press('Export PDF');
+    await pressButtons('Export PDF');
   });
 
   test('prints three pages, each with the table header', () => {
@@ -99,7 +99,7 @@ describe('check 12: exporting a comparison as a PDF', () => {
   });
 
   test('opens the share sheet from the preview', async () => {
-    await press('Share');
+    await pressButtons('Share');
 
     expect(services.sharing.shareFile).toHaveBeenCalledWith({
       uri: 'cache/exports/Content-desk-120-vs-90-min.pdf',

@@ -4,12 +4,12 @@ import { LIGHT_COLORS } from '../../src/config/theme';
 import { buildComputedPlan, buildPlan, createJobs, LIMIT_MESSAGE } from '../support/builders';
 import { dragCandidate } from '../support/dragCandidate';
 import {
-  fill,
+  fillFields,
   getButton,
   getCandidateNames,
   getHeading,
   getStoredPlan,
-  press,
+  pressButtons,
   renderApp,
   renderPlan,
 } from '../support/renderApp';
@@ -28,7 +28,7 @@ describe('check 1: fresh install', () => {
 describe('check 2: the sample at 120 minutes', () => {
   beforeEach(async () => {
     await renderApp();
-    await press('Load sample', 'Compute');
+    await pressButtons('Load sample', 'Compute');
   });
 
   test('selects two clips and one caption', () => {
@@ -54,15 +54,15 @@ describe('check 3: the sample at other budgets', () => {
   beforeEach(() => renderPlan(buildComputedPlan()));
 
   test('gives 16 points at 90 minutes', async () => {
-    await fill({ Budget: '90' });
-    await press('Recompute');
+    await fillFields({ Budget: '90' });
+    await pressButtons('Recompute');
 
     expect(screen.getByLabelText('16 points')).toBeOnTheScreen();
   });
 
   test('gives 12 points from one clip and one thumbnail at 60 minutes', async () => {
-    await fill({ Budget: '60' });
-    await press('Recompute');
+    await fillFields({ Budget: '60' });
+    await pressButtons('Recompute');
 
     expect(screen.getByLabelText('12 points')).toBeOnTheScreen();
     expect(getButton(/^1× Short-clip edit, 1 of 2/)).toBeOnTheScreen();
@@ -85,14 +85,14 @@ describe('check 4: after the caption is dragged to the top', () => {
   });
 
   test('Save report is disabled, with the reason', async () => {
-    await press(/^22 points at 120 min/);
+    await pressButtons(/^22 points at 120 min/);
 
     expect(getButton('Save report')).toBeDisabled();
     expect(screen.getByText(/Recompute to save a report/)).toBeOnTheScreen();
   });
 
   test('Recompute clears the badge', async () => {
-    await press('Recompute');
+    await pressButtons('Recompute');
 
     expect(screen.queryByText('Stale')).toBeNull();
     expect(screen.getByText('Fresh')).toBeOnTheScreen();
@@ -102,16 +102,16 @@ describe('check 4: after the caption is dragged to the top', () => {
 describe('check 5: tie-break', () => {
   test('selects the first of two equal jobs', async () => {
     await renderApp();
-    await press('New plan');
-    await fill({ Name: 'Tie', Budget: '10' });
-    await press('Create plan');
+    await pressButtons('New plan');
+    await fillFields({ Name: 'Tie', Budget: '10' });
+    await pressButtons('Create plan');
     for (const name of ['A', 'B']) {
-      await press('New candidate');
-      await fill({ Name: name, 'Minutes for one': '10', 'Points for one': '5' });
-      await press('Save');
+      await pressButtons('New candidate');
+      await fillFields({ Name: name, 'Minutes for one': '10', 'Points for one': '5' });
+      await pressButtons('Save');
     }
 
-    await press('Compute');
+    await pressButtons('Compute');
 
     expect(getButton(/^1× A, 1 of 1/)).toBeOnTheScreen();
     expect(getButton(/^0× B, 0 of 1/)).toBeOnTheScreen();
@@ -124,9 +124,9 @@ describe('check 8: validation', () => {
     ['Points for one', '1.5', 'Use a whole number from 1 to 1,000,000.'],
   ])('%s of %s disables Save with an inline error', async (label, text, message) => {
     await renderPlan(buildPlan());
-    await press(/^Caption,/);
+    await pressButtons(/^Caption,/);
 
-    await fill({ [label]: text });
+    await fillFields({ [label]: text });
 
     expect(getButton('Save')).toBeDisabled();
     expect(screen.getByText(message)).toBeOnTheScreen();
@@ -139,7 +139,7 @@ describe('check 9: the candidate cap', () => {
     async (name) => {
       const services = await renderPlan(buildPlan({ candidates: createJobs(64) }));
 
-      await press(name);
+      await pressButtons(name);
 
       expect(screen.getByText(LIMIT_MESSAGE)).toBeOnTheScreen();
       expect(getHeading('Content desk')).toBeOnTheScreen();

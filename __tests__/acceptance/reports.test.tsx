@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { buildCatalogJob, buildComputedPlan, buildPlan, createJob } from '../support/builders';
 import {
-  fill,
+  fillFields,
   getButton,
   getField,
   getStoredPlan,
   openCard,
   openTab,
-  press,
+  pressButtons,
   pressRole,
   renderPlan,
 } from '../support/renderApp';
@@ -18,8 +18,8 @@ describe('check 6: comparing the sample at 120 with 90 minutes', () => {
 
   beforeEach(async () => {
     services = await renderPlan(buildComputedPlan());
-    await press('Compare');
-    await fill({ 'Budget B': '90' });
+    await pressButtons('Compare');
+    await fillFields({ 'Budget B': '90' });
   });
 
   test('shows 6 fewer points', () => {
@@ -31,13 +31,13 @@ describe('check 6: comparing the sample at 120 with 90 minutes', () => {
   });
 
   test('keeps the plan budget until Apply is confirmed', async () => {
-    await press('Apply budget B to plan', 'Cancel');
+    await pressButtons('Apply budget B to plan', 'Cancel');
 
     expect(getStoredPlan(services).budgetMinutes).toBe(120);
   });
 
   test('a confirmed Apply sets the budget and leaves the result stale', async () => {
-    await press('Apply budget B to plan', 'Change budget', 'Back');
+    await pressButtons('Apply budget B to plan', 'Change budget', 'Back');
 
     expect(getField('Budget')).toHaveDisplayValue('90');
     expect(getButton('22 points at 120 min, Stale')).toBeOnTheScreen();
@@ -48,13 +48,13 @@ describe('check 7: after a copied Catalog job is edited', () => {
   beforeEach(async () => {
     const catalogJobs = [buildCatalogJob(createJob({ name: 'Invoice', points: 7 }))];
     await renderPlan(buildPlan({ candidates: [] }), { catalogJobs });
-    await press('Add from Catalog');
+    await pressButtons('Add from Catalog');
     await pressRole('checkbox', /^Invoice/);
-    await press('Add 1 job', 'Compute', 'Save report', 'Save', 'Back');
+    await pressButtons('Add 1 job', 'Compute', 'Save report', 'Save', 'Back');
     await openTab('Catalog');
-    await press(/^Invoice/);
-    await fill({ 'Points for one': '99' });
-    await press('Save');
+    await pressButtons(/^Invoice/);
+    await fillFields({ 'Points for one': '99' });
+    await pressButtons('Save');
   });
 
   test('the Catalog shows the new points', () => {

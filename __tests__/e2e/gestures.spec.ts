@@ -1,6 +1,12 @@
 import { expect } from '@playwright/test';
 
-import { drag, getButton, getField, pressButtons, startDrag } from '../../dev/automation/appPage';
+import {
+  dragElement,
+  getButton,
+  getField,
+  pressButtons,
+  startDrag,
+} from '../../dev/automation/appPage';
 import { buildComputedPlan, buildPlan, createJobs } from '../support/builders';
 import { test } from './fixtures';
 
@@ -16,7 +22,7 @@ test('a dragged row keeps its position after a reload', async ({ page, openApp }
   await openApp({ plans: [buildComputedPlan()] });
   await pressButtons(page, PLAN_CARD);
 
-  await drag(getButton(page, 'Reorder Caption'), 0, -70);
+  await dragElement(getButton(page, 'Reorder Caption'), 0, -70);
   await expect(getButton(page, /Stale$/)).toBeVisible();
   await page.reload();
   await pressButtons(page, PLAN_CARD);
@@ -41,7 +47,7 @@ test('a tap on the handle does not leave a drag running', async ({ page, openApp
   await openApp({ plans: [buildComputedPlan()] });
   await pressButtons(page, PLAN_CARD, 'Reorder Caption', 'Cancel');
 
-  await drag(getButton(page, /^Thumbnail,/), 0, -140);
+  await dragElement(getButton(page, /^Thumbnail,/), 0, -140);
   await page.waitForTimeout(600);
   await page.reload();
 
@@ -51,7 +57,7 @@ test('a tap on the handle does not leave a drag running', async ({ page, openApp
 test('a swiped and deleted plan stays deleted after a reload', async ({ page, openApp }) => {
   await openApp({ plans: [buildPlan()] });
 
-  await drag(getButton(page, PLAN_CARD), -140, 0);
+  await dragElement(getButton(page, PLAN_CARD), -140, 0);
   await pressButtons(page, 'Delete Content desk', 'Delete plan');
   await expect(page.getByText('Plan deleted')).toBeVisible();
   await page.reload();
@@ -63,7 +69,7 @@ test('dragging the chart chooses budget B', async ({ page, openApp }) => {
   await openApp({ plans: [buildPlan({ budgetMinutes: 90 })] });
   await pressButtons(page, PLAN_CARD, 'Compute');
 
-  await drag(page.getByRole('slider'), 190, 0);
+  await dragElement(page.getByRole('slider'), 190, 0);
   await pressButtons(page, '240 min gives 38 points');
 
   await expect(getField(page, 'Budget B')).toHaveValue('240');

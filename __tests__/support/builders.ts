@@ -29,7 +29,7 @@ export function createSampleWithMustDo(name, minCount) {
   return SAMPLE_PLAN.candidates.map((job) => (job.name === name ? { ...job, minCount } : job));
 }
 
-export function repeat(count, buildItem) {
+export function buildList(count, buildItem) {
   return Array.from({ length: count }, () => buildItem());
 }
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
-import { getButton, getCandidateNames, settle } from './renderApp';
+import { getButton, getCandidateNames, flushPendingWork } from './renderApp';
 
 const ROW_HEIGHT = 60;
 const LIST_HEIGHT = 800;
@@ -26,15 +26,15 @@ export async function dragCandidate(name, rowOffset) {
   const startY = FIRST_ROW_Y + (names.indexOf(name) + 0.5) * ROW_HEIGHT;
   await act(() => pan.begin({ y: startY, translationY: 0 }));
   await fireEvent(getButton(`Reorder ${name}`), 'pressIn', { nativeEvent: { pageY: startY } });
-  await settle(3 * FRAME_MS);
+  await flushPendingWork(3 * FRAME_MS);
   await act(() => pan.activate({ y: startY, translationY: 0 }));
 
   const stepCount = Math.abs(rowOffset) * 4 + 1;
   for (let step = 1; step <= stepCount; step++) {
     const translationY = (step / stepCount) * (rowOffset * ROW_HEIGHT + 1);
     await act(() => pan.update({ translationY }));
-    await settle(FRAME_MS);
+    await flushPendingWork(FRAME_MS);
   }
   await act(() => pan.end());
-  await settle();
+  await flushPendingWork();
 }

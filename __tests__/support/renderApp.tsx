@@ -8,7 +8,7 @@ import { createFakeServices } from '../fakes/fakeServices';
 const SETTLE_TIME_MS = 400;
 
 /** Lets pending writes and transitions finish. */
-export async function settle(timeMs = SETTLE_TIME_MS) {
+export async function flushPendingWork(timeMs = SETTLE_TIME_MS) {
   await act(() => jest.advanceTimersByTimeAsync(0));
   await act(() => jest.advanceTimersByTimeAsync(timeMs));
 }
@@ -16,7 +16,7 @@ export async function settle(timeMs = SETTLE_TIME_MS) {
 export async function startApp(services) {
   jest.useFakeTimers();
   await render(<App services={services} />);
-  await settle();
+  await flushPendingWork();
   return services;
 }
 
@@ -39,11 +39,11 @@ export function queryButton(name) {
 
 export async function pressElement(element) {
   await userEvent.setup({ advanceTimers: jest.advanceTimersByTime }).press(element);
-  await settle();
+  await flushPendingWork();
 }
 
 /** Presses the named buttons in order. */
-export async function press(...names) {
+export async function pressButtons(...names) {
   for (const name of names) await pressElement(getButton(name));
 }
 
@@ -54,7 +54,7 @@ export async function pressTwice(name) {
     onClick({ nativeEvent: {} });
     onClick({ nativeEvent: {} });
   });
-  await settle();
+  await flushPendingWork();
 }
 
 export function pressRole(role, name) {
@@ -70,15 +70,15 @@ export function getField(label) {
 }
 
 /** Replaces the text of each labelled field, without leaving it. */
-export async function fill(textsByLabel) {
+export async function fillFields(textsByLabel) {
   for (const [label, text] of Object.entries(textsByLabel))
     await fireEvent.changeText(getField(label), text);
-  await settle();
+  await flushPendingWork();
 }
 
 export async function performAccessibilityAction(element, actionName) {
   await fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
-  await settle();
+  await flushPendingWork();
 }
 
 export function getHeading(name) {
@@ -88,7 +88,7 @@ export function getHeading(name) {
 /** Opens a plan or a report from its card. */
 export async function openCard(title) {
   await fireEvent.press(getButton(new RegExp(`^${title},`)));
-  await settle();
+  await flushPendingWork();
 }
 
 /** Starts the app with `plan` and any other records, and opens the plan. */

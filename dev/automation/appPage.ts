@@ -83,7 +83,11 @@ export async function startDrag(target: Locator, offsetX: number, offsetY: numbe
   });
 }
 
-export async function drag(target: Locator, offsetX: number, offsetY: number): Promise<void> {
+export async function dragElement(
+  target: Locator,
+  offsetX: number,
+  offsetY: number,
+): Promise<void> {
   await startDrag(target, offsetX, offsetY);
   await target.page().mouse.up();
 }

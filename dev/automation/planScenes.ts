@@ -4,7 +4,7 @@ import { SAMPLE_PLAN } from '../../src/config/samplePlan';
 import { buildDemoRecords, buildExtremeRecords } from '../seed/demoRecords';
 import { buildFullRecords } from '../seed/fullRecords';
 import { createRecordFactory } from '../seed/recordFactory';
-import { chooseFile, drag, getButton, getField, pressButtons, startDrag } from './appPage';
+import { chooseFile, dragElement, getButton, getField, pressButtons, startDrag } from './appPage';
 import type { Scene } from './scene';
 
 const CONTENT_PLAN = /^Content desk,/;
@@ -64,7 +64,7 @@ export const PLAN_SCENES: Scene[] = [
   {
     name: 'plans-swiped',
     ...demo,
-    navigate: (page) => drag(getButton(page, CONTENT_PLAN), -130, 0),
+    navigate: (page) => dragElement(getButton(page, CONTENT_PLAN), -130, 0),
   },
   {
     name: 'plans-import-error',
@@ -211,7 +211,7 @@ export const PLAN_SCENES: Scene[] = [
     navigate: async (page) => {
       await pressButtons(page, CHORES_PLAN, 'Recompute');
       await scrollList(page, 'Plan what’s left');
-      await drag(page.getByRole('slider'), 40, 0);
+      await dragElement(page.getByRole('slider'), 40, 0);
     },
   },
   {

@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 
 import { getCandidateIndex, moveItem } from '../services/model/plan';
 import type { Candidate, Plan } from '../services/model/records';
-import { announce } from './ui/useAnnouncement';
+import { announceText } from './ui/useAnnouncement';
 import { useActions } from './useApp';
 import { useErrorReporter } from './useErrorReporter';
 
@@ -25,7 +25,7 @@ export function useCandidateOrder(plan: Plan): CandidateOrder {
       try {
         const movedPlan = await actions.moveCandidate(planId, candidateId, toIndex);
         const position = getCandidateIndex(movedPlan, candidateId) + 1;
-        announce(`Moved to position ${position} of ${movedPlan.candidates.length}`);
+        announceText(`Moved to position ${position} of ${movedPlan.candidates.length}`);
       } catch (error) {
         reportError(error);
       }

@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { buildCatalogJob, createJob, createJobs, LIMIT_MESSAGE } from '../../support/builders';
-import { fill, getButton, getHeading, openTab, press, renderApp } from '../../support/renderApp';
+import {
+  fillFields,
+  getButton,
+  getHeading,
+  openTab,
+  pressButtons,
+  renderApp,
+} from '../../support/renderApp';
 
 async function renderCatalog(jobs) {
   const services = await renderApp({ catalogJobs: jobs.map(buildCatalogJob) });
@@ -22,10 +29,10 @@ test('an empty Catalog says "No saved jobs"', async () => {
 
 test('a new job appears with the count against the cap', async () => {
   await renderCatalog([]);
-  await press('New job');
-  await fill({ Name: 'Invoice' });
+  await pressButtons('New job');
+  await fillFields({ Name: 'Invoice' });
 
-  await press('Save');
+  await pressButtons('Save');
 
   expect(getButton(/^Invoice,/)).toBeOnTheScreen();
   expect(screen.getByText('Saved jobs · 1 of 300')).toBeOnTheScreen();
@@ -34,17 +41,17 @@ test('a new job appears with the count against the cap', async () => {
 test('the editor has no must-do count', async () => {
   await renderCatalog([]);
 
-  await press('New job');
+  await pressButtons('New job');
 
   expect(screen.queryByLabelText('Must do')).toBeNull();
 });
 
 test('a pasted list goes into the Catalog', async () => {
   await renderCatalog([]);
-  await press('Paste a list');
-  await fill({ 'One job a line': 'Read\nWrite' });
+  await pressButtons('Paste a list');
+  await fillFields({ 'One job a line': 'Read\nWrite' });
 
-  await press('Add 2 jobs');
+  await pressButtons('Add 2 jobs');
 
   expect(getJobRows()).toHaveLength(2);
 });
@@ -52,7 +59,7 @@ test('a pasted list goes into the Catalog', async () => {
 test('search ignores case and accents', async () => {
   await renderCatalog([createJob({ name: 'Café run' }), createJob({ name: 'Invoice' })]);
 
-  await fill({ 'Search saved jobs': 'CAFE' });
+  await fillFields({ 'Search saved jobs': 'CAFE' });
 
   expect(getJobRows()).toEqual([getButton(/^Café run,/)]);
 });
@@ -60,7 +67,7 @@ test('search ignores case and accents', async () => {
 test('a search without matches says so', async () => {
   await renderCatalog([createJob()]);
 
-  await fill({ 'Search saved jobs': 'zebra' });
+  await fillFields({ 'Search saved jobs': 'zebra' });
 
   expect(getHeading('No matching jobs')).toBeOnTheScreen();
 });
@@ -69,7 +76,7 @@ test('Undo brings a deleted job back', async () => {
   const services = await renderCatalog([createJob({ name: 'Invoice' })]);
   const jobsBefore = services.storage.readRecords('job:');
 
-  await press(/^Invoice,/, 'Delete job', 'Undo');
+  await pressButtons(/^Invoice,/, 'Delete job', 'Undo');
 
   expect(services.storage.readRecords('job:')).toEqual(jobsBefore);
 });
@@ -77,7 +84,7 @@ test('Undo brings a deleted job back', async () => {
 test('a toast is announced with its action', async () => {
   await renderCatalog([createJob({ name: 'Invoice' })]);
 
-  await press(/^Invoice,/, 'Delete job');
+  await pressButtons(/^Invoice,/, 'Delete job');
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     'Deleted “Invoice”. Undo available',
@@ -93,7 +100,7 @@ test('300 jobs are virtualized', async () => {
 test('New job is refused at the cap, with what to do', async () => {
   await renderCatalog(createJobs(300));
 
-  await press('New job');
+  await pressButtons('New job');
 
   expect(screen.getByText(LIMIT_MESSAGE)).toBeOnTheScreen();
   expect(

@@ -8,13 +8,13 @@ import {
   LIMIT_MESSAGE,
 } from '../../support/builders';
 import {
-  fill,
+  fillFields,
   getButton,
   getCandidateNames,
   getField,
   getHeading,
   openTab,
-  press,
+  pressButtons,
   pressRole,
   renderPlan,
 } from '../../support/renderApp';
@@ -26,7 +26,7 @@ describe('the Catalog picker', () => {
 
   async function selectBothJobs(candidates) {
     const services = await renderPlan(buildPlan({ candidates }), { catalogJobs });
-    await press('Add from Catalog');
+    await pressButtons('Add from Catalog');
     await pressRole('checkbox', /^Invoice/);
     await pressRole('checkbox', /^Archive/);
     return services;
@@ -35,7 +35,7 @@ describe('the Catalog picker', () => {
   test('appends the jobs in the order of selection', async () => {
     await selectBothJobs(createJobs(1));
 
-    await press('Add 2 jobs');
+    await pressButtons('Add 2 jobs');
 
     expect(getCandidateNames()).toEqual(['Job 1', 'Invoice', 'Archive']);
   });
@@ -56,7 +56,7 @@ describe('the Catalog picker', () => {
   test('keeps selected jobs that a search hides', async () => {
     await selectBothJobs([]);
 
-    await fill({ 'Search saved jobs': 'inv' });
+    await fillFields({ 'Search saved jobs': 'inv' });
 
     expect(screen.getAllByRole('checkbox')).toHaveLength(1);
     expect(getButton('Add 2 jobs')).toBeEnabled();
@@ -65,7 +65,7 @@ describe('the Catalog picker', () => {
   test('drops a selected job that is deleted meanwhile', async () => {
     await selectBothJobs([]);
     await openTab('Catalog');
-    await press(/^Invoice/, 'Delete job');
+    await pressButtons(/^Invoice/, 'Delete job');
 
     await openTab('Plans');
 
@@ -75,7 +75,7 @@ describe('the Catalog picker', () => {
   test('says how to fill an empty Catalog', async () => {
     await renderPlan(buildPlan());
 
-    await press('Add from Catalog');
+    await pressButtons('Add from Catalog');
 
     expect(screen.getByText(/press “Save to Catalog” in any candidate/)).toBeOnTheScreen();
   });
@@ -86,51 +86,51 @@ describe('pasting a list', () => {
 
   beforeEach(async () => {
     services = await renderPlan(buildPlan({ candidates: [] }));
-    await press('Paste a list');
+    await pressButtons('Paste a list');
   });
 
   test('marks default values in the preview', async () => {
-    await fill({ [LIST_FIELD]: 'Edit reel; 1h15' });
+    await fillFields({ [LIST_FIELD]: 'Edit reel; 1h15' });
 
     expect(screen.getByText('75 min · 1 point* · max 1*')).toBeOnTheScreen();
   });
 
   test('adds nothing while a line is wrong, and names the line', async () => {
-    await fill({ [LIST_FIELD]: 'Water plants\nCall bank, soon' });
+    await fillFields({ [LIST_FIELD]: 'Water plants\nCall bank, soon' });
 
     expect(screen.getByText('Line 2')).toBeOnTheScreen();
     expect(getButton('Add 1 job')).toBeDisabled();
   });
 
   test('adds every job in one write', async () => {
-    await fill({ [LIST_FIELD]: 'Edit reel; 1h15; 8; 2\n- Water plants' });
+    await fillFields({ [LIST_FIELD]: 'Edit reel; 1h15; 8; 2\n- Water plants' });
 
-    await press('Add 2 jobs');
+    await pressButtons('Add 2 jobs');
 
     expect(getCandidateNames()).toEqual(['Edit reel', 'Water plants']);
     expect(services.storage.writtenKeys).toHaveLength(1);
   });
 
   test('refuses a list that would pass the cap', async () => {
-    await fill({ [LIST_FIELD]: 'Read\n'.repeat(500) });
+    await fillFields({ [LIST_FIELD]: 'Read\n'.repeat(500) });
 
     expect(screen.getByText(LIMIT_MESSAGE)).toBeOnTheScreen();
     expect(getButton('Add jobs')).toBeDisabled();
   });
 
   test('keeps the text when the write fails', async () => {
-    await fill({ [LIST_FIELD]: 'Read' });
+    await fillFields({ [LIST_FIELD]: 'Read' });
     services.storage.shouldFailWrites = true;
 
-    await press('Add 1 job');
+    await pressButtons('Add 1 job');
 
     expect(getField(LIST_FIELD)).toHaveDisplayValue('Read');
   });
 
   test('asks before the text is left behind', async () => {
-    await fill({ [LIST_FIELD]: 'Read' });
+    await fillFields({ [LIST_FIELD]: 'Read' });
 
-    await press('Back');
+    await pressButtons('Back');
 
     expect(getHeading('Discard your changes?')).toBeOnTheScreen();
   });

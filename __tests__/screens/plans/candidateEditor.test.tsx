@@ -3,19 +3,19 @@ import { AccessibilityInfo, BackHandler, TextInput } from 'react-native';
 
 import { buildPlan, createJobs } from '../../support/builders';
 import {
-  fill,
+  fillFields,
   getButton,
   getCandidateNames,
   getField,
   getHeading,
   getStoredPlan,
   openTab,
-  press,
+  pressButtons,
   pressRole,
   pressTwice,
   queryButton,
   renderPlan,
-  settle,
+  flushPendingWork,
 } from '../../support/renderApp';
 
 /** Returns the label of the field that was last given the focus. */
@@ -28,7 +28,7 @@ describe('a new candidate', () => {
 
   beforeEach(async () => {
     services = await renderPlan(buildPlan({ candidates: [] }));
-    await press('New candidate');
+    await pressButtons('New candidate');
   });
 
   test('opens with the name focused', () => {
@@ -36,36 +36,36 @@ describe('a new candidate', () => {
   });
 
   test('saves from a name alone', async () => {
-    await fill({ Name: 'Tidy' });
-    await press('Save');
+    await fillFields({ Name: 'Tidy' });
+    await pressButtons('Save');
 
     expect(getButton('Tidy, 30 min · 1 point · max 1')).toBeOnTheScreen();
   });
 
   test('takes presets and steps', async () => {
-    await fill({ Name: 'Tidy' });
+    await fillFields({ Name: 'Tidy' });
     await pressRole('radio', '45 min');
     await pressRole('radio', '8 points');
-    await press('Increase max count', 'Increase must do', 'Save');
+    await pressButtons('Increase max count', 'Increase must do', 'Save');
 
     expect(getButton('Tidy, 45 min · 8 points · max 2, Must do')).toBeOnTheScreen();
   });
 
   test('hints at the points per hour', async () => {
-    await fill({ 'Minutes for one': '40', 'Points for one': '8' });
+    await fillFields({ 'Minutes for one': '40', 'Points for one': '8' });
 
     expect(screen.getByText('12 points an hour')).toBeOnTheScreen();
   });
 
   test('moves on to the next field with the return key', async () => {
     await fireEvent(getField('Minutes for one'), 'submitEditing');
-    await settle();
+    await flushPendingWork();
 
     expect(getFocusedLabel()).toBe('Points for one');
   });
 
   test('is saved once on a double tap', async () => {
-    await fill({ Name: 'Tidy' });
+    await fillFields({ Name: 'Tidy' });
     await pressTwice('Save');
 
     expect(getStoredPlan(services).candidates).toHaveLength(1);
@@ -73,38 +73,38 @@ describe('a new candidate', () => {
 
   test('"Save and add another" takes one job after the other', async () => {
     for (const name of ['First', 'Second']) {
-      await fill({ Name: name });
-      await press('Save and add another');
+      await fillFields({ Name: name });
+      await pressButtons('Save and add another');
     }
-    await press('Back');
+    await pressButtons('Back');
 
     expect(getCandidateNames()).toEqual(['First', 'Second']);
   });
 
   test('"Save and add another" returns the focus to an empty name', async () => {
-    await fill({ Name: 'First' });
-    await press('Save and add another');
+    await fillFields({ Name: 'First' });
+    await pressButtons('Save and add another');
 
     expect(getFocusedLabel()).toBe('Name');
     expect(getField('Name')).toHaveDisplayValue('');
   });
 
   test('"Save and add another" confirms the job beside the name', async () => {
-    await fill({ Name: 'First' });
-    await press('Save and add another');
+    await fillFields({ Name: 'First' });
+    await pressButtons('Save and add another');
 
     expect(screen.getByText('Added “First”')).toBeOnTheScreen();
   });
 
   test('a max below the must-do count is an inline error', async () => {
-    await fill({ Name: 'Tidy', 'Must do': '2' });
+    await fillFields({ Name: 'Tidy', 'Must do': '2' });
 
     expect(getButton('Save')).toBeDisabled();
     expect(screen.getByText('The max count can’t be below the must-do count.')).toBeOnTheScreen();
   });
 
   test('an error is announced', async () => {
-    await fill({ 'Minutes for one': '1:75' });
+    await fillFields({ 'Minutes for one': '1:75' });
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
       'The minutes after the hours must be under 60.',
@@ -112,8 +112,8 @@ describe('a new candidate', () => {
   });
 
   test('"Save to Catalog" stores the job without its must-do count', async () => {
-    await fill({ Name: 'Tidy', 'Must do': '1' });
-    await press('Save to Catalog');
+    await fillFields({ Name: 'Tidy', 'Must do': '1' });
+    await pressButtons('Save to Catalog');
 
     expect(services.storage.readRecords('job:')).toEqual([
       {
@@ -129,8 +129,8 @@ describe('a new candidate', () => {
   });
 
   test('"Save to Catalog" is not offered twice for the same job', async () => {
-    await fill({ Name: 'Tidy' });
-    await press('Save to Catalog');
+    await fillFields({ Name: 'Tidy' });
+    await pressButtons('Save to Catalog');
 
     expect(getButton('In your Catalog')).toBeDisabled();
   });
@@ -139,7 +139,7 @@ describe('a new candidate', () => {
 test('the 64th candidate has no "Save and add another"', async () => {
   await renderPlan(buildPlan({ candidates: createJobs(63) }));
 
-  await press('New candidate');
+  await pressButtons('New candidate');
 
   expect(queryButton('Save and add another')).toBeNull();
 });
@@ -152,7 +152,7 @@ describe('an edited candidate', () => {
   /** Like Android, asks the newest listener first. */
   async function pressAndroidBack() {
     await act(() => [...backListeners].reverse().some((listener) => listener()));
-    await settle();
+    await flushPendingWork();
   }
 
   beforeEach(async () => {
@@ -161,12 +161,12 @@ describe('an edited candidate', () => {
       return { remove: () => backListeners.delete(listener) };
     });
     services = await renderPlan(plan);
-    await press(/^Caption,/);
-    await fill({ 'Points for one': '7' });
+    await pressButtons(/^Caption,/);
+    await fillFields({ 'Points for one': '7' });
   });
 
   test.each([
-    ['the back button', () => press('Back')],
+    ['the back button', () => pressButtons('Back')],
     ['Android back', pressAndroidBack],
     ['its tab', () => openTab('Plans')],
   ])('asks before it is left by %s', async (_description, leaveScreen) => {
@@ -176,13 +176,13 @@ describe('an edited candidate', () => {
   });
 
   test('keeps its text on "Keep editing"', async () => {
-    await press('Back', 'Keep editing');
+    await pressButtons('Back', 'Keep editing');
 
     expect(getField('Points for one')).toHaveDisplayValue('7');
   });
 
   test('is unchanged after "Discard changes"', async () => {
-    await press('Back', 'Discard changes');
+    await pressButtons('Back', 'Discard changes');
 
     expect(getButton('Caption, 40 min · 6 points · max 3')).toBeOnTheScreen();
   });
@@ -190,7 +190,7 @@ describe('an edited candidate', () => {
   test('keeps its text and the stored value when the write fails', async () => {
     services.storage.shouldFailWrites = true;
 
-    await press('Save');
+    await pressButtons('Save');
 
     expect(screen.getByText('Couldn’t save')).toBeOnTheScreen();
     expect(getField('Points for one')).toHaveDisplayValue('7');
@@ -199,16 +199,16 @@ describe('an edited candidate', () => {
 
   test('shows no failure once a second try has saved it', async () => {
     services.storage.shouldFailWrites = true;
-    await press('Save');
+    await pressButtons('Save');
     services.storage.shouldFailWrites = false;
 
-    await press('Save');
+    await pressButtons('Save');
 
     expect(screen.queryByText('Couldn’t save')).toBeNull();
   });
 
   test('is saved in one write of one record', async () => {
-    await press('Save');
+    await pressButtons('Save');
 
     expect(services.storage.writtenKeys).toEqual([[`plan:${plan.id}`]]);
   });
@@ -221,7 +221,7 @@ describe('an edited candidate', () => {
         .map(({ props }) => props);
     const propsBefore = getRowProps();
 
-    await press('Save');
+    await pressButtons('Save');
 
     expect(getRowProps().map((props, index) => props !== propsBefore[index])).toEqual([
       false,
@@ -231,13 +231,13 @@ describe('an edited candidate', () => {
   });
 
   test('is deleted without a question', async () => {
-    await press('Delete candidate');
+    await pressButtons('Delete candidate');
 
     expect(getCandidateNames()).toEqual(['Short-clip edit', 'Thumbnail']);
   });
 
   test('returns to its former position on Undo', async () => {
-    await press('Delete candidate', 'Undo');
+    await pressButtons('Delete candidate', 'Undo');
 
     expect(getStoredPlan(services)).toMatchObject({ candidates: plan.candidates, revision: 2 });
   });

@@ -3,12 +3,12 @@ import { screen } from '@testing-library/react-native';
 import * as scoreRow from '../../../src/services/solver/scoreRow';
 import { buildComputedPlan, buildPlan, createSampleWithMustDo } from '../../support/builders';
 import {
-  fill,
+  fillFields,
   getButton,
   getField,
   getStoredPlan,
   performAccessibilityAction,
-  press,
+  pressButtons,
   pressRole,
   renderPlan,
 } from '../../support/renderApp';
@@ -23,7 +23,7 @@ describe('comparing the sample', () => {
 
   beforeEach(async () => {
     services = await renderPlan(buildComputedPlan());
-    await press('Compare');
+    await pressButtons('Compare');
   });
 
   test('shows budget B’s full selection', async () => {
@@ -45,7 +45,7 @@ describe('comparing the sample', () => {
   test('does not solve again when B changes', async () => {
     const buildScoreRow = jest.spyOn(scoreRow, 'buildScoreRow');
 
-    await fill({ 'Budget B': '60' });
+    await fillFields({ 'Budget B': '60' });
 
     expect(screen.getByLabelText('Points, A 22, B 12, change −10')).toBeOnTheScreen();
     expect(buildScoreRow).not.toHaveBeenCalled();
@@ -61,13 +61,13 @@ describe('comparing the sample', () => {
     ['equals A', '2h'],
     ['is invalid', '1:75'],
   ])('disables Apply and Save while B %s', async (_description, text) => {
-    await fill({ 'Budget B': text });
+    await fillFields({ 'Budget B': text });
 
     expectApplyAndSaveDisabled();
   });
 
   test('can still be saved after its own Apply', async () => {
-    await press('Apply budget B to plan', 'Change budget', 'Save comparison report', 'Save');
+    await pressButtons('Apply budget B to plan', 'Change budget', 'Save comparison report', 'Save');
 
     expect(services.storage.readRecords('report:')).toMatchObject([
       {
@@ -79,7 +79,7 @@ describe('comparing the sample', () => {
   });
 
   test('leads from its Apply to the new result', async () => {
-    await press('Apply budget B to plan', 'Change budget', 'Compute the plan at 150 min');
+    await pressButtons('Apply budget B to plan', 'Change budget', 'Compute the plan at 150 min');
 
     expect(screen.getByLabelText('Budget 150 min')).toBeOnTheScreen();
   });
@@ -87,7 +87,7 @@ describe('comparing the sample', () => {
   test('changes nothing when Apply fails to write', async () => {
     services.storage.shouldFailWrites = true;
 
-    await press('Apply budget B to plan', 'Change budget');
+    await pressButtons('Apply budget B to plan', 'Change budget');
 
     expect(getButton('Apply budget B to plan')).toBeEnabled();
     expect(getStoredPlan(services).budgetMinutes).toBe(120);
@@ -97,9 +97,9 @@ describe('comparing the sample', () => {
 describe('after an edit to the plan, the comparison', () => {
   beforeEach(async () => {
     await renderPlan(buildComputedPlan());
-    await press('Compare', 'Back');
+    await pressButtons('Compare', 'Back');
     await performAccessibilityAction(getButton(/^Short-clip edit,/), 'delete');
-    await press('Comparison 120 vs 150 min, Stale');
+    await pressButtons('Comparison 120 vs 150 min, Stale');
   });
 
   test('keeps its numbers', () => {
@@ -111,7 +111,7 @@ describe('after an edit to the plan, the comparison', () => {
   });
 
   test('takes a new snapshot on "Compare again"', async () => {
-    await press('Compare again');
+    await pressButtons('Compare again');
 
     expect(screen.getByLabelText('Points, A 18, B 22, change +4')).toBeOnTheScreen();
   });
@@ -120,8 +120,8 @@ describe('after an edit to the plan, the comparison', () => {
 describe('with must-dos over budget B', () => {
   beforeEach(async () => {
     await renderPlan(buildPlan({ candidates: createSampleWithMustDo('Caption', 2) }));
-    await press('Compare');
-    await fill({ 'Budget B': '60' });
+    await pressButtons('Compare');
+    await fillFields({ 'Budget B': '60' });
   });
 
   test('the column says by how much', () => {
@@ -133,7 +133,7 @@ describe('with must-dos over budget B', () => {
   });
 
   test('the column offers the smallest budget that holds them', async () => {
-    await press('Use 80 min');
+    await pressButtons('Use 80 min');
 
     expect(getField('Budget B')).toHaveDisplayValue('80');
   });
@@ -144,7 +144,7 @@ test('with must-dos over budget A, the column offers to raise the plan’s budge
     buildPlan({ budgetMinutes: 70, candidates: createSampleWithMustDo('Caption', 2) }),
   );
 
-  await press('Compare', 'Set plan to 80 min');
+  await pressButtons('Compare', 'Set plan to 80 min');
 
   expect(screen.getByLabelText('Points, A 12, B 16, change +4')).toBeOnTheScreen();
 });

@@ -8,19 +8,19 @@ import {
 } from '../../support/builders';
 import { dragCandidate } from '../../support/dragCandidate';
 import {
-  fill,
+  fillFields,
   getButton,
   getCandidateNames,
   getField,
   getHeading,
   getStoredPlan,
   performAccessibilityAction,
-  press,
+  pressButtons,
   pressRole,
   pressTwice,
   queryButton,
   renderPlan,
-  settle,
+  flushPendingWork,
 } from '../../support/renderApp';
 
 const SAMPLE_ORDER = ['Short-clip edit', 'Caption', 'Thumbnail'];
@@ -34,30 +34,30 @@ describe('the budget', () => {
   });
 
   test('is stored when the field loses focus', async () => {
-    await fill({ Budget: '1h30' });
+    await fillFields({ Budget: '1h30' });
     await fireEvent(getField('Budget'), 'blur');
-    await settle();
+    await flushPendingWork();
 
     expect(getStoredPlan(services).budgetMinutes).toBe(90);
   });
 
   test('is stored when the user goes back while typing', async () => {
-    await fill({ Budget: '45' });
-    await press('Back');
+    await fillFields({ Budget: '45' });
+    await pressButtons('Back');
 
     expect(getStoredPlan(services).budgetMinutes).toBe(45);
   });
 
   test('takes an "h" from the key beside it', async () => {
     await fireEvent(getField('Budget'), 'focus');
-    await fill({ Budget: '3' });
-    await press('Type h for hours');
+    await fillFields({ Budget: '3' });
+    await pressButtons('Type h for hours');
 
     expect(screen.getByText('= 180 min')).toBeOnTheScreen();
   });
 
   test('disables Recompute while it is invalid, and says why', async () => {
-    await fill({ Budget: '1441' });
+    await fillFields({ Budget: '1441' });
 
     expect(getButton('Recompute')).toBeDisabled();
     expect(screen.getByText('Use a whole number of minutes from 0 to 1,440.')).toBeOnTheScreen();
@@ -65,9 +65,9 @@ describe('the budget', () => {
 
   test('keeps its typed text when the write fails', async () => {
     services.storage.shouldFailWrites = true;
-    await fill({ Budget: '90' });
+    await fillFields({ Budget: '90' });
 
-    await press('Recompute');
+    await pressButtons('Recompute');
 
     expect(getField('Budget')).toHaveDisplayValue('90');
     expect(getStoredPlan(services).budgetMinutes).toBe(120);
@@ -86,9 +86,9 @@ describe('the budget', () => {
   });
 
   test('is in an export while it is still being typed', async () => {
-    await fill({ Budget: '75' });
+    await fillFields({ Budget: '75' });
 
-    await press('Plan actions', 'Export plan JSON');
+    await pressButtons('Plan actions', 'Export plan JSON');
 
     expect(screen.getByText('"budgetMinutes": 75,')).toBeOnTheScreen();
   });
@@ -132,8 +132,8 @@ describe('reordering', () => {
 
   test('works through a tap on the handle', async () => {
     await fireEvent.press(getButton('Reorder Short-clip edit'));
-    await settle();
-    await press('Move to bottom');
+    await flushPendingWork();
+    await pressButtons('Move to bottom');
 
     expect(getCandidateNames()).toEqual(['Caption', 'Thumbnail', 'Short-clip edit']);
   });
@@ -142,10 +142,10 @@ describe('reordering', () => {
 describe('the plan menu', () => {
   test('renames the plan', async () => {
     await renderPlan(buildComputedPlan());
-    await press('Plan actions', 'Rename');
-    await fill({ Name: 'Studio' });
+    await pressButtons('Plan actions', 'Rename');
+    await fillFields({ Name: 'Studio' });
 
-    await press('Save');
+    await pressButtons('Save');
 
     expect(getHeading('Studio')).toBeOnTheScreen();
   });
@@ -153,7 +153,7 @@ describe('the plan menu', () => {
   test('duplicates the plan and opens the copy', async () => {
     await renderPlan(buildComputedPlan());
 
-    await press('Plan actions', 'Duplicate');
+    await pressButtons('Plan actions', 'Duplicate');
 
     expect(getHeading('Content desk copy')).toBeOnTheScreen();
     expect(getCandidateNames()).toEqual(SAMPLE_ORDER);
@@ -162,7 +162,7 @@ describe('the plan menu', () => {
   test('makes a plan from what is left', async () => {
     await renderPlan(buildComputedPlan());
 
-    await press('Plan actions', 'Plan what’s left');
+    await pressButtons('Plan actions', 'Plan what’s left');
 
     expect(getCandidateNames()).toEqual(['Caption', 'Thumbnail']);
   });
@@ -170,7 +170,7 @@ describe('the plan menu', () => {
   test('does not offer what is left without a fresh result', async () => {
     await renderPlan(buildPlan());
 
-    await press('Plan actions');
+    await pressButtons('Plan actions');
 
     expect(queryButton('Plan what’s left')).toBeNull();
   });
@@ -178,7 +178,7 @@ describe('the plan menu', () => {
   test('returns to the list after deleting the plan', async () => {
     await renderPlan(buildPlan());
 
-    await press('Plan actions', 'Delete plan', 'Delete plan');
+    await pressButtons('Plan actions', 'Delete plan', 'Delete plan');
 
     expect(getHeading('No plans yet')).toBeOnTheScreen();
   });
@@ -190,7 +190,7 @@ describe('Compute with must-dos over the budget', () => {
   test('says by how much', async () => {
     await renderPlan(plan);
 
-    await press('Compute');
+    await pressButtons('Compute');
 
     expect(getHeading('Must-dos are 20 minutes over the budget')).toBeOnTheScreen();
   });
@@ -198,7 +198,7 @@ describe('Compute with must-dos over the budget', () => {
   test('offers the smallest budget that holds them', async () => {
     await renderPlan(plan);
 
-    await press('Compute', 'Use 120 min and compute');
+    await pressButtons('Compute', 'Use 120 min and compute');
 
     expect(
       getButton('3× Caption, 3 of 3 · 0 unselected, Must do 3, 18 pts, 120 min'),
@@ -210,7 +210,7 @@ describe('Compute with must-dos over the budget', () => {
       buildPlan({ candidates: [createJob({ minutes: 800, maxCount: 2, minCount: 2 })] }),
     );
 
-    await press('Compute');
+    await pressButtons('Compute');
 
     expect(screen.getByText(/No budget is that long/)).toBeOnTheScreen();
     expect(queryButton(/^Use /)).toBeNull();

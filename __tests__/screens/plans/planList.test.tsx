@@ -5,19 +5,19 @@ import {
   buildPlan,
   buildReport,
   LIMIT_MESSAGE,
-  repeat,
+  buildList,
 } from '../../support/builders';
 import {
-  fill,
+  fillFields,
   getButton,
   getField,
   getHeading,
   getStoredPlan,
   performAccessibilityAction,
-  press,
+  pressButtons,
   pressTwice,
   renderApp,
-  settle,
+  flushPendingWork,
 } from '../../support/renderApp';
 
 test('a double tap on Load sample creates one plan', async () => {
@@ -29,15 +29,15 @@ test('a double tap on Load sample creates one plan', async () => {
 });
 
 test('100 plans are virtualized', async () => {
-  await renderApp({ plans: repeat(100, buildPlan) });
+  await renderApp({ plans: buildList(100, buildPlan) });
 
   expect(screen.getAllByText('Content desk').length).toBeLessThan(20);
 });
 
 test('New plan is refused at the cap, before the form', async () => {
-  await renderApp({ plans: repeat(100, buildPlan) });
+  await renderApp({ plans: buildList(100, buildPlan) });
 
-  await press('New plan');
+  await pressButtons('New plan');
 
   expect(screen.getByText(LIMIT_MESSAGE)).toBeOnTheScreen();
   expect(getHeading('Plans')).toBeOnTheScreen();
@@ -48,24 +48,24 @@ describe('the New plan form', () => {
 
   beforeEach(async () => {
     services = await renderApp();
-    await press('New plan');
+    await pressButtons('New plan');
   });
 
   test('echoes a duration in minutes', async () => {
-    await fill({ Budget: '1h30' });
+    await fillFields({ Budget: '1h30' });
 
     expect(screen.getByText('= 90 min')).toBeOnTheScreen();
   });
 
   test('says why it cannot be saved without a name', async () => {
-    await fill({ Budget: '60' });
+    await fillFields({ Budget: '60' });
 
     expect(getButton('Create plan')).toBeDisabled();
     expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
   });
 
   test('creates one plan on a double tap', async () => {
-    await fill({ Name: ' Friday ', Budget: '1:30' });
+    await fillFields({ Name: ' Friday ', Budget: '1:30' });
 
     await pressTwice('Create plan');
 
@@ -75,18 +75,18 @@ describe('the New plan form', () => {
   });
 
   test('is not in the way back from the new plan', async () => {
-    await fill({ Name: 'Friday' });
+    await fillFields({ Name: 'Friday' });
 
-    await press('Create plan', 'Back');
+    await pressButtons('Create plan', 'Back');
 
     expect(getHeading('Plans')).toBeOnTheScreen();
   });
 
   test('keeps its text when the write fails', async () => {
-    await fill({ Name: 'Friday' });
+    await fillFields({ Name: 'Friday' });
     services.storage.shouldFailWrites = true;
 
-    await press('Create plan');
+    await pressButtons('Create plan');
 
     expect(screen.getByText('Couldn’t save')).toBeOnTheScreen();
     expect(getField('Name')).toHaveDisplayValue('Friday');
@@ -103,13 +103,13 @@ describe('deleting a plan without a gesture', () => {
   });
 
   test('keeps the plan on Cancel', async () => {
-    await press('Cancel');
+    await pressButtons('Cancel');
 
     expect(getStoredPlan(services)).toEqual(plan);
   });
 
   test('deletes the plan and leaves its report on confirmation', async () => {
-    await press('Delete plan');
+    await pressButtons('Delete plan');
 
     expect([...services.storage.values.keys()]).toEqual([expect.stringMatching(/^report:/)]);
   });
@@ -119,7 +119,7 @@ describe('Import', () => {
   test('does nothing when the picker is cancelled', async () => {
     const services = await renderApp();
 
-    await press('Import plan JSON');
+    await pressButtons('Import plan JSON');
 
     expect(getHeading('No plans yet')).toBeOnTheScreen();
     expect(services.storage.writtenKeys).toEqual([]);
@@ -129,8 +129,8 @@ describe('Import', () => {
     const services = await renderApp();
     services.documentPicker.setPickedContent('{');
 
-    await press('Import plan JSON');
-    await settle(60_000);
+    await pressButtons('Import plan JSON');
+    await flushPendingWork(60_000);
 
     expect(screen.getByText(/not valid JSON/)).toBeOnTheScreen();
   });
@@ -139,7 +139,7 @@ describe('Import', () => {
     const services = await renderApp();
     services.documentPicker.setPickedContent('{');
 
-    await press('Import plan JSON');
+    await pressButtons('Import plan JSON');
 
     expect(services.files.contents.size).toBe(0);
   });

@@ -6,16 +6,16 @@ import {
   buildPlan,
   buildReport,
   LIMIT_MESSAGE,
-  repeat,
+  buildList,
 } from '../../support/builders';
 import {
-  fill,
+  fillFields,
   getButton,
   getField,
   getHeading,
   getStoredPlan,
   performAccessibilityAction,
-  press,
+  pressButtons,
   pressTwice,
   queryButton,
   renderPlan,
@@ -32,16 +32,16 @@ describe('a stale result', () => {
     [
       'an edit',
       async () => {
-        await press(/^Caption,/);
-        await fill({ Name: 'Subtitle', 'Max count': '9' });
-        await press('Save');
+        await pressButtons(/^Caption,/);
+        await fillFields({ Name: 'Subtitle', 'Max count': '9' });
+        await pressButtons('Save');
       },
     ],
   ])('keeps its names and counts after %s', async (_description, editPlan) => {
     await renderPlan(buildComputedPlan());
     await editPlan();
 
-    await press(/^22 points at 120 min, Stale/);
+    await pressButtons(/^22 points at 120 min, Stale/);
 
     expect(screen.getAllByLabelText(/unselected/).map(({ props }) => props['aria-label'])).toEqual([
       '2× Short-clip edit, 2 of 2 · 0 unselected, 16 pts, 80 min',
@@ -53,7 +53,7 @@ describe('a stale result', () => {
   test('offers Recompute in place of explanations and the chart', async () => {
     await renderPlan(buildComputedPlan());
 
-    await press('5 minutes more', /^22 points at 120 min/);
+    await pressButtons('5 minutes more', /^22 points at 120 min/);
 
     expect(getButton('Recompute')).toBeEnabled();
     expect([queryButton(/× Caption,/), screen.queryByRole('adjustable')]).toEqual([null, null]);
@@ -65,7 +65,7 @@ describe('the sample at 90 minutes', () => {
 
   beforeEach(async () => {
     services = await renderPlan(buildPlan({ budgetMinutes: 90 }));
-    await press('Compute');
+    await pressButtons('Compute');
   });
 
   test('announces the result', () => {
@@ -75,26 +75,26 @@ describe('the sample at 90 minutes', () => {
   });
 
   test('explains what a Caption would cost', async () => {
-    await press(/× Caption,/);
+    await pressButtons(/× Caption,/);
 
     expect(screen.getByText(/Fitting one in would cost you 2 points/)).toBeOnTheScreen();
   });
 
   test('shows what a Caption would replace', async () => {
-    await press(/× Caption,/);
+    await pressButtons(/× Caption,/);
 
     expect(screen.getByText('+1').parent).toHaveTextContent('Caption+1');
     expect(screen.getByText('−1').parent).toHaveTextContent('Short-clip edit−1');
   });
 
   test('leads from a job at its max to its editor', async () => {
-    await press(/× Short-clip edit,/, 'Edit candidate');
+    await pressButtons(/× Short-clip edit,/, 'Edit candidate');
 
     expect(getField('Name')).toHaveDisplayValue('Short-clip edit');
   });
 
   test('opens Compare at the next budget that gains points', async () => {
-    await press('10 more minutes adds 4 points');
+    await pressButtons('10 more minutes adds 4 points');
 
     expect(getField('Budget B')).toHaveDisplayValue('100');
   });
@@ -109,14 +109,14 @@ describe('the sample at 90 minutes', () => {
   test('opens Compare at the budget chosen on the chart, and leaves the plan alone', async () => {
     await performAccessibilityAction(getChart(), 'decrement');
 
-    await press('85 min gives 16 points');
+    await pressButtons('85 min gives 16 points');
 
     expect(getField('Budget B')).toHaveDisplayValue('85');
     expect(getStoredPlan(services).budgetMinutes).toBe(90);
   });
 
   test('shares as text', async () => {
-    await press('Share as text');
+    await pressButtons('Share as text');
 
     expect(services.sharing.shareText).toHaveBeenCalledWith(
       expect.stringContaining('• 2× Short-clip edit (80 min)'),
@@ -124,8 +124,8 @@ describe('the sample at 90 minutes', () => {
   });
 
   test('saves a report under a changed title', async () => {
-    await press('Save report');
-    await fill({ Title: 'For Friday' });
+    await pressButtons('Save report');
+    await fillFields({ Title: 'For Friday' });
 
     await pressTwice('Save');
 
@@ -135,13 +135,13 @@ describe('the sample at 90 minutes', () => {
   });
 
   test('opens the saved report from the toast', async () => {
-    await press('Save report', 'Save', 'Open');
+    await pressButtons('Save report', 'Save', 'Open');
 
     expect(screen.getByText('Content desk · 90 min')).toBeOnTheScreen();
   });
 
   test('has the Reports list behind a report opened from the toast', async () => {
-    await press('Save report', 'Save', 'Open', 'Back');
+    await pressButtons('Save report', 'Save', 'Open', 'Back');
 
     expect(getHeading('Reports')).toBeOnTheScreen();
   });
@@ -150,7 +150,7 @@ describe('the sample at 90 minutes', () => {
 describe('making Thumbnail a must-do at 120 minutes', () => {
   beforeEach(async () => {
     await renderPlan(buildPlan());
-    await press('Compute', /× Thumbnail,/, 'Make it a must-do');
+    await pressButtons('Compute', /× Thumbnail,/, 'Make it a must-do');
   });
 
   test('leaves the result stale', () => {
@@ -158,7 +158,7 @@ describe('making Thumbnail a must-do at 120 minutes', () => {
   });
 
   test('recomputes to two clips and one thumbnail for 20 points', async () => {
-    await press('Recompute');
+    await pressButtons('Recompute');
 
     expect(screen.getByLabelText('20 points')).toBeOnTheScreen();
     expect(getButton(/^2× Short-clip edit, 2 of 2/)).toBeOnTheScreen();
@@ -169,16 +169,16 @@ describe('making Thumbnail a must-do at 120 minutes', () => {
 test('the sheet sets the must-do count to the chosen count plus one', async () => {
   const services = await renderPlan(buildPlan());
 
-  await press('Compute', /× Caption,/, 'Make 2 of it a must-do');
+  await pressButtons('Compute', /× Caption,/, 'Make 2 of it a must-do');
 
   expect(getStoredPlan(services).candidates[1].minCount).toBe(2);
 });
 
 test('Save report is refused at the cap, before the title is asked for', async () => {
   const plan = buildComputedPlan();
-  await renderPlan(plan, { reports: repeat(150, () => buildReport(plan)) });
+  await renderPlan(plan, { reports: buildList(150, () => buildReport(plan)) });
 
-  await press('Recompute', 'Save report');
+  await pressButtons('Recompute', 'Save report');
 
   expect(screen.getByText(LIMIT_MESSAGE)).toBeOnTheScreen();
   expect(getHeading('Result')).toBeOnTheScreen();

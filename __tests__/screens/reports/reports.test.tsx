@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildComputedPlan, buildReport, repeat } from '../../support/builders';
+import { buildComputedPlan, buildReport, buildList } from '../../support/builders';
 import {
   getButton,
   getHeading,
   openCard,
   openTab,
-  press,
+  pressButtons,
   pressTwice,
   renderApp,
 } from '../../support/renderApp';
@@ -22,7 +22,7 @@ test('an empty list says how to make a report', async () => {
 });
 
 test('150 reports are virtualized', async () => {
-  await renderApp({ reports: repeat(150, () => buildReport(plan)) });
+  await renderApp({ reports: buildList(150, () => buildReport(plan)) });
 
   await openTab('Reports');
 
@@ -40,19 +40,19 @@ describe('an open report', () => {
   });
 
   test('is kept when its deletion is cancelled', async () => {
-    await press('Delete report', 'Cancel');
+    await pressButtons('Delete report', 'Cancel');
 
     expect(services.storage.values.size).toBe(1);
   });
 
   test('returns to the list when it is deleted', async () => {
-    await press('Delete report', 'Delete report');
+    await pressButtons('Delete report', 'Delete report');
 
     expect(getHeading('No reports yet')).toBeOnTheScreen();
   });
 
   test('previews its CSV as a table', async () => {
-    await press('CSV');
+    await pressButtons('CSV');
 
     expect(screen.getByText('Caption').parent).toHaveTextContent(
       ['120', '2', 'Caption', '40', '6', '1', '3', '2', '40', '6'].join(''),
@@ -60,7 +60,7 @@ describe('an open report', () => {
   });
 
   test('previews its JSON as text', async () => {
-    await press('JSON');
+    await pressButtons('JSON');
 
     expect(screen.getByText('"reportKind": "batch",')).toBeOnTheScreen();
   });
@@ -77,7 +77,7 @@ describe('an open report', () => {
   ])('a failed write of %s shows a toast and leaves no file', async (buttonName, message) => {
     services.files.shouldFailWrites = true;
 
-    await press(buttonName);
+    await pressButtons(buttonName);
 
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(services.files.contents.size).toBe(0);
@@ -86,7 +86,7 @@ describe('an open report', () => {
   test('a failed print can be tried again', async () => {
     services.printer.printToFile.mockRejectedValueOnce(new Error('Injected print failure'));
 
-    await press('Export PDF', 'Export PDF');
+    await pressButtons('Export PDF', 'Export PDF');
 
     expect(getHeading('PDF preview')).toBeOnTheScreen();
   });
@@ -94,14 +94,14 @@ describe('an open report', () => {
   test('Share works when the file cannot be read back', async () => {
     services.files.readBytes.mockRejectedValueOnce(new Error('Injected read failure'));
 
-    await press('CSV', 'Share');
+    await pressButtons('CSV', 'Share');
 
     expect(getHeading('No preview')).toBeOnTheScreen();
     expect(services.sharing.shareFile).toHaveBeenCalledTimes(1);
   });
 
   test('a crash of the PDF viewer shows that there is no preview', async () => {
-    await press('Export PDF');
+    await pressButtons('Export PDF');
 
     await fireEvent(screen.getByLabelText('PDF pages'), 'error');
 
@@ -111,13 +111,13 @@ describe('an open report', () => {
   test('Share is disabled while the sheet is open', async () => {
     services.sharing.shareFile.mockReturnValueOnce(new Promise(() => undefined));
 
-    await press('CSV', 'Share');
+    await pressButtons('CSV', 'Share');
 
     expect(getButton('Share')).toBeDisabled();
   });
 
   test('closing the share sheet shows no toast', async () => {
-    await press('CSV', 'Share');
+    await pressButtons('CSV', 'Share');
 
     expect(screen.queryByRole('button', { name: 'Dismiss' })).toBeNull();
   });

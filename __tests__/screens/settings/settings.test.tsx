@@ -4,13 +4,13 @@ import { buildDemoRecords } from '../../../dev/seed/demoRecords';
 import { buildBackupJson } from '../../../src/services/formats/backupFile';
 import { buildPlanJson } from '../../../src/services/formats/planFile';
 import { createFakeServices } from '../../fakes/fakeServices';
-import { buildPlan, repeat } from '../../support/builders';
+import { buildPlan, buildList } from '../../support/builders';
 import {
-  fill,
+  fillFields,
   getHeading,
   openCard,
   openTab,
-  press,
+  pressButtons,
   renderApp,
   startApp,
 } from '../../support/renderApp';
@@ -32,7 +32,7 @@ describe('Delete all data', () => {
     const services = await renderApp(records);
     await openTab('Settings');
 
-    await press('Delete all data', 'Cancel');
+    await pressButtons('Delete all data', 'Cancel');
 
     expect(services.storage.values.size).toBe(21);
   });
@@ -42,7 +42,7 @@ describe('Delete all data', () => {
     services.storage.shouldFailWrites = true;
     await openTab('Settings');
 
-    await press('Delete all data', 'Delete everything');
+    await pressButtons('Delete all data', 'Delete everything');
 
     expect(screen.getByText('Couldn’t delete your data')).toBeOnTheScreen();
     expect(screen.getByText('3 of 100')).toBeOnTheScreen();
@@ -52,9 +52,13 @@ describe('Delete all data', () => {
     [
       'Plans',
       'No plans yet',
-      () => openCard('Content desk').then(() => press('Recompute', 'Compare')),
+      () => openCard('Content desk').then(() => pressButtons('Recompute', 'Compare')),
     ],
-    ['Catalog', 'No saved jobs', () => press(/^Caption,/).then(() => fill({ Name: 'Unsaved' }))],
+    [
+      'Catalog',
+      'No saved jobs',
+      () => pressButtons(/^Caption,/).then(() => fillFields({ Name: 'Unsaved' })),
+    ],
     ['Reports', 'No reports yet', () => openCard('Saturday chores · 180 min')],
   ])('leaves no deleted record in the stack of %s', async (tabName, emptyTitle, openRecord) => {
     await renderApp(records);
@@ -62,7 +66,7 @@ describe('Delete all data', () => {
     await openRecord();
     await openTab('Settings');
 
-    await press('Delete all data', 'Delete everything');
+    await pressButtons('Delete all data', 'Delete everything');
     await openTab(tabName);
 
     expect(getHeading(emptyTitle)).toBeOnTheScreen();
@@ -73,7 +77,7 @@ test('a backup goes out through the share sheet', async () => {
   const services = await renderApp(records);
   await openTab('Settings');
 
-  await press('Back up everything');
+  await pressButtons('Back up everything');
 
   const [{ uri, name }] = services.sharing.shareFile.mock.calls[0];
   expect(name).toMatch(/^Hourful-backup-2027-01-\d\d\.json$/);
@@ -90,7 +94,7 @@ describe('Restore', () => {
       content ?? (await buildBackupJson(records, '2027-01-10T09:00:00.000Z')),
     );
     await openTab('Settings');
-    await press('Restore from a backup');
+    await pressButtons('Restore from a backup');
     return services;
   }
 
@@ -104,7 +108,7 @@ describe('Restore', () => {
   test('adds the records on confirmation', async () => {
     await pickFile(await renderApp());
 
-    await press('Add 21 records');
+    await pressButtons('Add 21 records');
 
     expect(screen.getByText('3 of 100')).toBeOnTheScreen();
   });
@@ -113,7 +117,7 @@ describe('Restore', () => {
     const services = await pickFile(await renderApp());
     services.storage.pauseWrites();
 
-    await press('Add 21 records');
+    await pressButtons('Add 21 records');
 
     expect(screen.getByText('Restoring…')).toBeOnTheScreen();
   });
@@ -133,7 +137,7 @@ describe('Restore', () => {
   });
 
   test('refuses a backup that would pass a cap', async () => {
-    await pickFile(await renderApp({ plans: repeat(99, buildPlan) }));
+    await pickFile(await renderApp({ plans: buildList(99, buildPlan) }));
 
     expect(screen.getByText(/Limit reached.*room for 1 more/)).toBeOnTheScreen();
   });

@@ -3,7 +3,7 @@ import { buildFullRecords } from '../../../dev/seed/fullRecords';
 import { exportBackup } from '../../../src/services/store/exportFile';
 import { pickBackupFile } from '../../../src/services/store/pickFile';
 import { createFakeServices } from '../../fakes/fakeServices';
-import { buildPlan, LIMIT_MESSAGE, repeat } from '../../support/builders';
+import { buildPlan, LIMIT_MESSAGE, buildList } from '../../support/builders';
 import { loadStore, openStore, selectRecords } from '../../support/openStore';
 
 const backup = buildDemoRecords();
@@ -61,11 +61,11 @@ test('a restore replaces an unreadable record with the same id', async () => {
 });
 
 test('a restore that would pass one cap adds nothing of any kind', async () => {
-  const { actions, storage } = await openStore({ plans: repeat(99, buildPlan) });
+  const { actions, storage } = await openStore({ plans: buildList(99, buildPlan) });
 
-  await expect(actions.restoreBackup({ ...backup, plans: repeat(2, buildPlan) })).rejects.toThrow(
-    LIMIT_MESSAGE,
-  );
+  await expect(
+    actions.restoreBackup({ ...backup, plans: buildList(2, buildPlan) }),
+  ).rejects.toThrow(LIMIT_MESSAGE);
   expect(storage.writtenKeys).toEqual([]);
 });
 

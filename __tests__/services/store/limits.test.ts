@@ -7,7 +7,7 @@ import {
   createJob,
   createJobs,
   LIMIT_MESSAGE,
-  repeat,
+  buildList,
 } from '../../support/builders';
 import { openStore } from '../../support/openStore';
 
@@ -17,7 +17,7 @@ test.each([
   {
     kind: 'plans',
     cap: 100,
-    records: { plans: repeat(98, buildPlan) },
+    records: { plans: buildList(98, buildPlan) },
     create: (actions) => actions.createPlan(SAMPLE_PLAN),
     countStored: (storage) => storage.readRecords('plan:').length,
   },
@@ -38,14 +38,14 @@ test.each([
   {
     kind: 'reports',
     cap: 150,
-    records: { plans: [plan], reports: repeat(148, () => buildReport(plan)) },
+    records: { plans: [plan], reports: buildList(148, () => buildReport(plan)) },
     create: (actions) => actions.saveReport(plan.id, 'batch', 'Title'),
     countStored: (storage) => storage.readRecords('report:').length,
   },
 ])('concurrent creates stop at $cap $kind', async ({ cap, records, create, countStored }) => {
   const { actions, storage } = await openStore(records);
 
-  const outcomes = await Promise.allSettled(repeat(4, () => create(actions)));
+  const outcomes = await Promise.allSettled(buildList(4, () => create(actions)));
 
   expect(outcomes.map(({ reason }) => reason?.message)).toEqual([
     undefined,

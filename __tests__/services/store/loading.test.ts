@@ -1,7 +1,7 @@
 import { toStorageEntries } from '../../../dev/seed/recordFactory';
 import { SAMPLE_PLAN } from '../../../src/config/samplePlan';
 import { createFakeServices } from '../../fakes/fakeServices';
-import { buildPlan, repeat } from '../../support/builders';
+import { buildPlan, buildList } from '../../support/builders';
 import { loadStore } from '../../support/openStore';
 
 const plan = buildPlan();
@@ -32,7 +32,7 @@ test('an unreadable record stays untouched in storage', async () => {
 
 test('an unreadable record counts towards no cap', async () => {
   const { actions, getState } = await loadStore(
-    createServices(repeat(99, buildPlan), CORRUPT_ENTRY),
+    createServices(buildList(99, buildPlan), CORRUPT_ENTRY),
   );
 
   await actions.createPlan(SAMPLE_PLAN);

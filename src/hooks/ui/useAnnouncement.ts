@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-export function announce(text: string): void {
+export function announceText(text: string): void {
   AccessibilityInfo.announceForAccessibility(text);
 }
 
 /** Speaks `text` through the screen reader when it appears or changes. */
 export function useAnnouncement(text: string | null): void {
   useEffect(() => {
-    if (text) announce(text);
+    if (text) announceText(text);
   }, [text]);
 }

@@ -9,7 +9,7 @@ import {
   type ReactNode,
 } from 'react';
 
-import { announce } from './useAnnouncement';
+import { announceText } from './useAnnouncement';
 import { useRequiredContext } from './useRequiredContext';
 
 const SHORT_TIMEOUT_MS = 3500;
@@ -36,7 +36,9 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   useEffect(() => {
     if (!toast) return;
     const { message, detail, isError, action } = toast;
-    announce([message, detail, action && `${action.label} available`].filter(Boolean).join('. '));
+    announceText(
+      [message, detail, action && `${action.label} available`].filter(Boolean).join('. '),
+    );
     const timeoutMs = isError || action ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS;
     const timer = setTimeout(() => setToast(null), timeoutMs);
     return () => clearTimeout(timer);

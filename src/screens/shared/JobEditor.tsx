@@ -8,7 +8,7 @@ import { Button, ButtonRow } from '../../components/kit/Button';
 import { IconButton } from '../../components/kit/IconButton';
 import { Screen } from '../../components/shell/Screen';
 import { FormContent } from '../../components/shell/ScrollContent';
-import { announce } from '../../hooks/ui/useAnnouncement';
+import { announceText } from '../../hooks/ui/useAnnouncement';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useTask } from '../../hooks/useTask';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
@@ -62,7 +62,7 @@ export function JobEditor({
   function startNextJob({ name }: CandidateFields): void {
     const notice = `Added “${truncateText(name, MAX_NOTICE_NAME_LENGTH)}”`;
     setAddedNotice(notice);
-    announce(notice);
+    announceText(notice);
     form.setFocus('name');
     form.reset(toJobFormValues(), { keepFieldsRef: true });
   }

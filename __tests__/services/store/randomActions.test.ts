@@ -21,7 +21,7 @@ const smallPlan = buildComputedPlan({ candidates: createJobs(1) });
 const NEARLY_FULL_RECORDS = {
   plans: [
     buildComputedPlan({ candidates: createJobs(62) }),
-    ...repeat(97, () => buildComputedPlan({ candidates: [] })),
+    ...buildList(97, () => buildComputedPlan({ candidates: [] })),
   ],
   catalogJobs: createJobs(298).map(buildCatalogJob),
   reports: buildList(148, () => buildReport(smallPlan)),

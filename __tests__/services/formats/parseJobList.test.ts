@@ -75,6 +75,8 @@ test.each([
   ['Name;Minutes;Duration', 1, 'appears twice'],
   ['Edit; 5\nName;Minutes\nFine;5', 2, 'A header belongs above the first job'],
   ['Edit\t30\t5\nTotal\t30\t5', 2, 'a row of totals'],
+  ['-\t30\t5', 1, 'name is missing'],
+  ['☐\t1h\t5', 1, 'name is missing'],
   ['| Edit | 30 |', 1, 'instead of “|”'],
   ['A\t\t\t\t"two\nlines"\nB\tsoon', 3, 'Minutes:'],
 ])('%j is an error on line %i', (text, lineNumber, cause) => {

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import type { Report } from '../model/records';
-import { buildResultRows } from '../model/resultRows';
+import { buildResultRows, listRowFigures } from '../model/resultRows';
 
 /** Makes Excel read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\ufeff';
@@ -30,13 +30,7 @@ export function buildReportCsv({ candidates, resultA, resultB }: Report): string
       result.budgetMinutes,
       row.index + 1,
       row.name,
-      row.minutes,
-      row.points,
-      row.chosenCount,
-      row.maxCount,
-      row.unselectedCount,
-      row.minutesContribution,
-      row.pointsContribution,
+      ...listRowFigures(row),
     ]),
   );
   return (

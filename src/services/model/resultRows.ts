@@ -48,6 +48,19 @@ export function buildResultRows(
   }));
 }
 
+/** Returns a row's numbers in the column order of the CSV and the PDF. */
+export function listRowFigures(row: ResultRow): number[] {
+  return [
+    row.minutes,
+    row.points,
+    row.chosenCount,
+    row.maxCount,
+    row.unselectedCount,
+    row.minutesContribution,
+    row.pointsContribution,
+  ];
+}
+
 export function buildDeltaRows(
   candidates: readonly SnapshotCandidate[],
   selectionA: Selection,

@@ -1,3 +1,4 @@
+import { parseDuration } from '../../input/parseDuration';
 import { jobFormSchema, toJobFormValues } from '../../model/forms';
 import { copyJob } from '../../model/job';
 import type { Job } from '../../model/records';
@@ -74,13 +75,21 @@ function chooseDelimiter(line: ListLine, header: Header | null): Delimiter {
   return line.delimiters[0] ?? '\t';
 }
 
+/** A marker alone in the first cell, before a duration, is an empty name and not a bullet. */
+function stripLineMarkers(text: string): string {
+  const content = stripListMarkers(text);
+  const markers = text.slice(0, text.length - content.length);
+  const isNameCell = markers.endsWith('\t') && parseDuration(content.split('\t')[0]).ok;
+  return isNameCell ? text : content;
+}
+
 export function parseJobLine(line: ListLine, header: Header | null): ParseResult<ParsedJob> {
   if (line.text.trimStart().startsWith('|')) {
     return { ok: false, message: 'Separate the values with semicolons instead of “|”.' };
   }
   const columns = header?.columns ?? DEFAULT_COLUMNS;
   const delimiter = chooseDelimiter(line, header);
-  const text = columns[0] === 'name' ? stripListMarkers(line.text) : line.text;
+  const text = columns[0] === 'name' ? stripLineMarkers(line.text) : line.text;
   const cells = splitCells(text, delimiter);
   if (!cells.ok) return cells;
 

@@ -2,7 +2,12 @@ import escapeHtml from 'escape-html';
 
 import { formatDelta, formatNumber, getJobColor } from '../../model/display';
 import type { SnapshotCandidate } from '../../model/records';
-import { buildDeltaRows, buildResultRows, type Batch } from '../../model/resultRows';
+import {
+  buildDeltaRows,
+  buildResultRows,
+  listRowFigures,
+  type Batch,
+} from '../../model/resultRows';
 import { collapseWhitespace } from '../../model/text';
 import { estimateTextHeight, LAYOUT } from './pagination';
 
@@ -87,15 +92,7 @@ export function buildResultTable(candidates: SnapshotCandidate[], batch: Batch):
         RESULT_COLUMNS,
         row,
         row.chosenCount === 0,
-        [
-          row.minutes,
-          row.points,
-          row.chosenCount,
-          row.maxCount,
-          row.unselectedCount,
-          row.minutesContribution,
-          row.pointsContribution,
-        ].map(formatNumber),
+        listRowFigures(row).map(formatNumber),
       ),
     ),
   };

@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { CatalogJobList } from '../../components/jobs/CatalogJobList';
 import { CatalogSearchBar } from '../../components/jobs/CatalogSearchBar';
-import { Banner } from '../../components/kit/Banner';
 import { Button } from '../../components/kit/Button';
 import { EmptyState } from '../../components/kit/EmptyState';
+import { FooterNote } from '../../components/shell/FooterNote';
 import { Screen } from '../../components/shell/Screen';
 import { ScrollContent } from '../../components/shell/ScrollContent';
 import { CAPS } from '../../config/limits';
 import { useShowToast } from '../../hooks/ui/useToast';
 import { useActions, useAppState } from '../../hooks/useApp';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
+import { useErrorReporter } from '../../hooks/useErrorReporter';
 import { useJobSearch } from '../../hooks/useJobSearch';
 import { useTask } from '../../hooks/useTask';
 import { formatCount } from '../../services/model/display';
@@ -27,6 +28,7 @@ function CatalogPicker({ plan }: { plan: Plan }): ReactElement {
   const actions = useActions();
   const closeScreen = useCloseScreen();
   const showToast = useShowToast();
+  const reportError = useErrorReporter();
   const runTask = useTask();
   const catalogJobs = useAppState((state) => state.catalogJobs);
   const { query, setQuery, matches } = useJobSearch(catalogJobs);
@@ -37,14 +39,15 @@ function CatalogPicker({ plan }: { plan: Plan }): ReactElement {
     () => toggledIds.filter((id) => catalogJobs.some((job) => job.id === id)),
     [toggledIds, catalogJobs],
   );
-  const toggleJob = useCallback((jobId: string) => {
-    setToggledIds((ids) =>
-      ids.includes(jobId) ? ids.filter((id) => id !== jobId) : [...ids, jobId],
-    );
-  }, []);
-
-  const capError = findCapError('candidates', plan.candidates.length, selectedIds.length);
   const freeCount = CAPS.candidates - plan.candidates.length - selectedIds.length;
+
+  function toggleJob(jobId: string): void {
+    if (selectedIds.includes(jobId)) return setToggledIds(selectedIds.filter((id) => id !== jobId));
+    setToggledIds([...selectedIds, jobId]);
+    // A toast, because pinned at a large text size the message would leave no room for the list.
+    const capError = findCapError('candidates', plan.candidates.length, selectedIds.length + 1);
+    if (capError) reportError(capError);
+  }
 
   async function addJobs(): Promise<void> {
     await actions.addCandidatesFromCatalog(plan.id, selectedIds);
@@ -79,14 +82,14 @@ function CatalogPicker({ plan }: { plan: Plan }): ReactElement {
       onBack={navigation.goBack}
       footer={
         <>
-          {capError && <Banner title={capError.message} message={capError.detail} />}
+          {freeCount < 0 && <FooterNote text={`Deselect ${-freeCount} to continue.`} />}
           <Button
             label={
               selectedIds.length > 0
                 ? `Add ${formatCount(selectedIds.length, 'job')}`
                 : 'Select jobs to add'
             }
-            isDisabled={selectedIds.length === 0 || capError !== null}
+            isDisabled={selectedIds.length === 0 || freeCount < 0}
             onPress={() => runTask(addJobs)}
           />
         </>

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { SAMPLE_PLAN } from '../../src/config/samplePlan';
+import { removeCandidate } from '../../src/services/model/plan';
 import { buildDemoRecords, buildExtremeRecords } from '../seed/demoRecords';
 import { buildFullRecords } from '../seed/fullRecords';
 import { createRecordFactory } from '../seed/recordFactory';
@@ -149,6 +150,16 @@ export const PLAN_SCENES: Scene[] = [
     hasKeyboard: true,
     navigate: createFillSequence([CONTENT_PLAN, 'New candidate'], { Name: 'Voice-over' }),
   },
+  {
+    name: 'candidate-added-keyboard',
+    ...demo,
+    hasKeyboard: true,
+    navigate: createFillSequence(
+      [CONTENT_PLAN, 'New candidate'],
+      { Name: 'Voice-over' },
+      'Save and add another',
+    ),
+  },
   { name: 'candidate', ...demo, navigate: createPressSequence(CHORES_PLAN, /^Weekly food shop,/) },
   {
     name: 'candidate-invalid',
@@ -173,6 +184,17 @@ export const PLAN_SCENES: Scene[] = [
       await pressButtons(page, CONTENT_PLAN, 'Add from Catalog');
       for (const name of ['Caption', 'Clear out the shed'])
         await page.getByRole('checkbox', { name }).click();
+    },
+  },
+  {
+    name: 'picker-over-cap',
+    buildRecords: () => {
+      const { plans, catalogJobs } = buildFullRecords({ fraction: 0.01 });
+      return { plans: [removeCandidate(plans[0], plans[0].candidates[0].id)], catalogJobs };
+    },
+    navigate: async (page) => {
+      await pressButtons(page, FULL_PLAN, 'Add from Catalog');
+      for (const index of [0, 1]) await page.getByRole('checkbox').nth(index).click();
     },
   },
   { name: 'paste-empty', ...demo, navigate: createPressSequence(CONTENT_PLAN, 'Paste a list') },
@@ -246,6 +268,29 @@ export const PLAN_SCENES: Scene[] = [
     name: 'compare-must-do',
     ...demo,
     navigate: createFillSequence([CHORES_PLAN, 'Compare'], { 'Budget B': '30' }),
+  },
+  {
+    name: 'compare-must-do-a',
+    ...demo,
+    navigate: createFillSequence([CHORES_PLAN], { Budget: '30' }, 'Compare'),
+  },
+  {
+    name: 'compare-applied',
+    ...demo,
+    navigate: createPressSequence(
+      CONTENT_PLAN,
+      'Compare',
+      'Apply budget B to plan',
+      'Change budget',
+    ),
+  },
+  {
+    name: 'compare-batch-b',
+    ...demo,
+    navigate: async (page) => {
+      await pressButtons(page, CONTENT_PLAN, 'Compare');
+      await page.getByRole('radio', { name: 'Batch B' }).click();
+    },
   },
   {
     name: 'compare-apply',

@@ -139,12 +139,27 @@ describe('with must-dos over budget B', () => {
   });
 });
 
-test('with must-dos over budget A, the column offers to raise the plan’s budget', async () => {
-  await renderPlan(
-    buildPlan({ budgetMinutes: 70, candidates: createSampleWithMustDo('Caption', 2) }),
-  );
+describe('with must-dos over budget A, using the offered budget', () => {
+  let services;
 
-  await pressButtons('Compare', 'Set plan to 80 min');
+  beforeEach(async () => {
+    services = await renderPlan(
+      buildPlan({ budgetMinutes: 70, candidates: createSampleWithMustDo('Caption', 2) }),
+    );
+    await pressButtons('Compare', 'Use 80 min');
+  });
 
-  expect(screen.getByLabelText('Points, A 12, B 16, change +4')).toBeOnTheScreen();
+  test('compares it with B', () => {
+    expect(screen.getByLabelText('Points, A 12, B 16, change +4')).toBeOnTheScreen();
+  });
+
+  test('leaves the plan’s budget alone', () => {
+    expect(getStoredPlan(services).budgetMinutes).toBe(70);
+  });
+
+  test('lets B be applied', async () => {
+    await pressButtons('Apply budget B to plan', 'Change budget');
+
+    expect(getStoredPlan(services).budgetMinutes).toBe(100);
+  });
 });

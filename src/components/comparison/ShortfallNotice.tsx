@@ -8,17 +8,14 @@ import { Text } from '../kit/Text';
 interface Props {
   shortfall: Shortfall;
   isOnSummary: boolean;
-  /** The words before the suggested budget on the button. */
-  actionPrefix: string;
-  /** Absent where the budget cannot be changed. */
-  onUseBudget?: (budgetMinutes: number) => void;
+  onUseBudget: (budgetMinutes: number) => void;
 }
 
 /** Fills a Compare column whose budget cannot hold the must-dos. */
 export function ShortfallNotice({
   shortfall,
   isOnSummary,
-  actionPrefix,
+
   onUseBudget,
 }: Props): ReactElement {
   const { message, detail, suggestedBudget } = shortfall;
@@ -27,7 +24,7 @@ export function ShortfallNotice({
       <Text role="alert" variant="detailStrong" color={isOnSummary ? 'summaryDanger' : 'danger'}>
         {message}
       </Text>
-      {suggestedBudget === null || !onUseBudget ? (
+      {suggestedBudget === null ? (
         <Text variant="caption" color={isOnSummary ? 'onSummarySecondary' : 'textSecondary'}>
           {detail}
         </Text>
@@ -35,7 +32,7 @@ export function ShortfallNotice({
         <Button
           variant="secondary"
           shape="small"
-          label={`${actionPrefix} ${formatMinutes(suggestedBudget)}`}
+          label={`Use ${formatMinutes(suggestedBudget)}`}
           onPress={() => onUseBudget(suggestedBudget)}
         />
       )}

@@ -18,7 +18,11 @@ import { useSelectionTable } from '../../hooks/ui/useSelectionTable';
 import { useActions, useAppState } from '../../hooks/useApp';
 import { useErrorReporter } from '../../hooks/useErrorReporter';
 import { readCurvePoints } from '../../services/model/budgetCurve';
-import { isComparisonStale, type Comparison } from '../../services/model/comparison';
+import {
+  isComparisonStale,
+  type BudgetField,
+  type Comparison,
+} from '../../services/model/comparison';
 import { parseBudgetField } from '../../services/model/forms';
 import type { Plan } from '../../services/model/records';
 import { readBatch } from '../../services/model/resultRows';
@@ -42,42 +46,35 @@ function Compare({ plan, comparison }: { plan: Plan; comparison: Comparison }): 
   const parsedText = typedText === null ? null : parseBudgetField(typedText);
   const textError = parsedText?.ok === false ? parsedText.message : undefined;
 
-  function selectBudgetB(budgetMinutes: number): void {
+  function setBudget(field: BudgetField, budgetMinutes: number): void {
+    actions.setComparisonBudget(plan.id, field, budgetMinutes).catch(reportError);
+  }
+
+  function selectBudget(field: BudgetField, budgetMinutes: number): void {
     setTypedText(null);
-    actions.setComparisonBudget(plan.id, budgetMinutes).catch(reportError);
+    setBudget(field, budgetMinutes);
   }
 
   function typeBudgetB(text: string): void {
     setTypedText(text);
     const parsed = parseBudgetField(text);
-    if (parsed.ok) actions.setComparisonBudget(plan.id, parsed.value).catch(reportError);
+    if (parsed.ok) setBudget('budgetB', parsed.value);
   }
 
   function compareAgain(): void {
     actions.startComparison(plan.id, budgetB).catch(reportError);
   }
 
-  function raisePlanBudget(budgetMinutes: number): void {
-    actions.setBudget(plan.id, budgetMinutes).then(compareAgain, reportError);
-  }
-
-  function renderShortfall(side: 'A' | 'B'): ReactNode {
-    const shortfall = findShortfall(candidates, side === 'A' ? budgetA : budgetB);
-    if (!shortfall) return null;
-    return side === 'A' ? (
-      <ShortfallNotice
-        shortfall={shortfall}
-        isOnSummary={false}
-        actionPrefix="Set plan to"
-        onUseBudget={isStale ? undefined : raisePlanBudget}
-      />
-    ) : (
-      <ShortfallNotice
-        shortfall={shortfall}
-        isOnSummary
-        actionPrefix="Use"
-        onUseBudget={selectBudgetB}
-      />
+  function renderShortfall(field: BudgetField): ReactNode {
+    const shortfall = findShortfall(candidates, comparison[field]);
+    return (
+      shortfall && (
+        <ShortfallNotice
+          shortfall={shortfall}
+          isOnSummary={field === 'budgetB'}
+          onUseBudget={(budgetMinutes) => selectBudget(field, budgetMinutes)}
+        />
+      )
     );
   }
 
@@ -97,16 +94,16 @@ function Compare({ plan, comparison }: { plan: Plan; comparison: Comparison }): 
         candidates={candidates}
         maxPoints={readCurvePoints(table, MAX_BUDGET_MINUTES) ?? 0}
         sideA={{
-          title: plan.budgetMinutes === budgetA ? 'A · Plan budget' : 'A · Before',
+          title: plan.budgetMinutes === budgetA ? 'A · Plan budget' : 'A · Baseline',
           budgetMinutes: budgetA,
           batch: batchA,
-          fallback: renderShortfall('A'),
+          fallback: renderShortfall('budgetA'),
         }}
         sideB={{
           title: 'B · What if',
           budgetMinutes: budgetB,
           batch: batchB,
-          fallback: renderShortfall('B'),
+          fallback: renderShortfall('budgetB'),
           budgetEditor: (
             <BudgetBEditor
               text={typedText ?? String(budgetB)}
@@ -126,7 +123,7 @@ function Compare({ plan, comparison }: { plan: Plan; comparison: Comparison }): 
           size="short"
           markedBudget={budgetA}
           value={budgetB}
-          onChange={selectBudgetB}
+          onChange={(budgetMinutes) => selectBudget('budgetB', budgetMinutes)}
         />
       </Card>
     </>

@@ -15,6 +15,8 @@ export interface Comparison {
   freshRevision: number;
 }
 
+export type BudgetField = 'budgetA' | 'budgetB';
+
 function getInitialBudgetB(budgetA: number): number {
   const largerBudget = budgetA + COMPARISON_OFFSET_MINUTES;
   return largerBudget <= MAX_BUDGET_MINUTES ? largerBudget : budgetA - COMPARISON_OFFSET_MINUTES;

@@ -1,4 +1,4 @@
-import { createComparison } from '../../model/comparison';
+import { createComparison, type BudgetField } from '../../model/comparison';
 import { setBudget } from '../../model/plan';
 import { getRecord, type ActionContext } from '../actionContext';
 import { editPlan } from './editPlan';
@@ -10,11 +10,19 @@ export function startComparison(context: ActionContext, planId: string, budgetB?
   context.setState({ comparisons: { ...context.getState().comparisons, [planId]: comparison } });
 }
 
-export function setComparisonBudget(context: ActionContext, planId: string, budgetB: number): void {
+/** Changes one of the comparison's budgets. The plan's budget stays. */
+export function setComparisonBudget(
+  context: ActionContext,
+  planId: string,
+  field: BudgetField,
+  budgetMinutes: number,
+): void {
   const { comparisons } = context.getState();
   const comparison = comparisons[planId];
-  if (!comparison || comparison.budgetB === budgetB) return;
-  context.setState({ comparisons: { ...comparisons, [planId]: { ...comparison, budgetB } } });
+  if (!comparison || comparison[field] === budgetMinutes) return;
+  context.setState({
+    comparisons: { ...comparisons, [planId]: { ...comparison, [field]: budgetMinutes } },
+  });
 }
 
 /** Sets the plan's budget to B. The plan's result becomes stale and the comparison stays fresh. */
